@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import type { Frames, Seconds } from './units';
+
+/** What a sound physically is, in the order that the Library shows. */
+export const CATEGORIES = [
+  'rain',
+  'thunder',
+  'fire',
+  'water',
+  'forest',
+  'night',
+  'fan',
+  'noise',
+] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+/** A section of the Library: a category, or the listener's own audio. */
+export type Kind = Category | 'own';
+
+export const soundRefSchema = z.object({
+  kind: z.enum(['bundled', 'user']),
+  id: z.string().min(1),
+});
+export type SoundRef = z.infer<typeof soundRefSchema>;
+
+/** One bundled 48 kHz stereo file. */
+export interface Clip {
+  /** Relative to `assets/sounds/`. */
+  assetPath: string;
+  frames: Frames;
+}
+
+/** The wait from one take's end to the next one's start. Below zero, takes overlap. */
+export interface Gap {
+  minSec: Seconds;
+  maxSec: Seconds;
+}
+
+/** What `npm run sounds:render` records about one sound's files. */
+export interface SoundFiles {
+  /** The steady part. `opening` copies the first seconds of `loop`, and decodes at once. */
+  bed: { loop: Clip; opening: Clip } | null;
+  /** Recognisable events, played in shuffled order. */
+  takes: { clips: Clip[]; gap: Gap } | null;
+  /** Third-octave levels from 40 Hz to 16 kHz, in dB below the loudest band. */
+  spectrum: number[];
+}
