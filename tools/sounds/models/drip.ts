@@ -1,0 +1,61 @@
+import type { Gain, Seconds } from '@/types/units';
+
+import { addBubble, type Bubble, type Millimeters } from '../kit/bubble';
+import { addMode } from '../kit/modes';
+import type { Random, Range } from '../kit/random';
+import type { Mono } from '../kit/signal';
+
+/** A drop that falls into standing water. */
+export interface Drip {
+  /** The radius of the bubble that its crater traps: 1 mm rings near 3.3 kHz, 4 mm near 800 Hz. */
+  bubbleMm: Millimeters;
+  /** The peak of the bubble's note. At 0 the crater closes without one. */
+  plink: Gain;
+  /** The peak of the slap on the surface, which grows with the height of the fall. */
+  slap: Gain;
+}
+
+/** The slap is over within a cycle or two of each of these. */
+const SLAP_HZ = [450, 1100, 2400, 4800, 9000];
+const SLAP_CYCLES: Range = [3, 7];
+/** How long a crater that traps a 1 mm bubble stays open. */
+const CRATER_SEC: Range = [0.012, 0.024];
+const RISE: Range = [0.1, 0.35];
+/** So near the surface, a bubble loses little as sound and rings on. */
+const DAMPING: Range = [0.6, 1];
+const SPRAY_COUNT: Range = [2, 7];
+const SPRAY_MM: Range = [0.3, 1.2];
+const SPRAY_FLIGHT_SEC = 0.035;
+const REBOUND_CHANCE = 0.3;
+const REBOUND_SEC: Range = [0.09, 0.2];
+const REBOUND_SIZE: Range = [0.4, 0.75];
+
+function trapped(random: Random, radiusMm: Millimeters, gain: Gain): Bubble {
+  return { radiusMm, gain, rise: random.between(...RISE), damping: random.between(...DAMPING) };
+}
+
+/**
+ * Mixes in one drip, about 0.4 s in all: the slap, its spray, the crater's bubble, and at times a
+ * second, smaller bubble where the rebounding jet falls back.
+ */
+export function addDrip(target: Mono, random: Random, drip: Drip, at: Seconds = 0): void {
+  const { bubbleMm, plink, slap } = drip;
+  for (const center of SLAP_HZ) {
+    const hz = random.logNormal(center, 0.25);
+    const gain = random.normal(0, slap / 2);
+    addMode(target, { hz, decaySec: random.between(...SLAP_CYCLES) / hz, gain }, at);
+  }
+  for (let left = random.integer(...SPRAY_COUNT); left > 0; left--) {
+    const gain = random.exponential(slap / 8);
+    const speck = { radiusMm: random.logBetween(...SPRAY_MM), gain, rise: RISE[0] };
+    addBubble(target, speck, at + random.exponential(SPRAY_FLIGHT_SEC));
+  }
+
+  const craterSec = random.between(...CRATER_SEC) * Math.sqrt(bubbleMm);
+  addBubble(target, trapped(random, bubbleMm, plink), at + craterSec);
+  if (random.chance(REBOUND_CHANCE)) {
+    const size = random.between(...REBOUND_SIZE);
+    const second = trapped(random, bubbleMm * size, plink * size ** 2);
+    addBubble(target, second, at + random.between(...REBOUND_SEC));
+  }
+}
