@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { radius, space, themedStyles, usePalette, wash, type IconName } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tappable, type ControlProps } from './Tappable';
+
+interface Props extends ControlProps {
+  label: string;
+  selected: boolean;
+  /** A `tab` belongs in a view with the role `tablist`, and a `radio` in a `radiogroup`. */
+  role?: 'checkbox' | 'radio' | 'tab';
+  icon?: IconName;
+  /** The accent, unless given. */
+  tint?: string;
+}
+
+/** A small choice, such as a kind of sound or a weekday. */
+export function Chip({
+  label,
+  selected,
+  role = 'checkbox',
+  icon,
+  tint,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const color = tint ?? palette.accent;
+  const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
+
+  return (
+    <Tappable role={role} aria-label={label} {...state} {...rest} style={[styles.target, style]}>
+      <View style={[styles.chip, selected && { backgroundColor: wash(color), borderColor: color }]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <AppText variant="label">{label}</AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { paddingVertical: 3, borderRadius: radius.small, outlineOffset: 0 },
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.x3,
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    backgroundColor: palette.glass,
+  },
+}));

@@ -1,0 +1,90 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/theme';
+
+import { SheetFrame } from './SheetFrame';
+import { SheetHeader } from './SheetHeader';
+import { useSheetSlot } from './SheetSlot';
+
+/** Where a fitted sheet heads for during the frame before its content is measured. */
+const UNMEASURED_HEIGHT = '40%';
+
+interface Props {
+  /** The heading, and the dialog's name for screen readers. */
+  title: string;
+  subtitle?: string;
+  /**
+   * `fit` is as tall as its children, pads and spaces them, and scrolls when they are too tall.
+   * `tall` has a fixed height and a bare body, for a `BottomSheetFlatList` or its like.
+   * `full` covers the window and draws nothing but its children.
+   */
+  variant?: 'fit' | 'tall' | 'full';
+  /** Buttons that stay in view under the body. */
+  footer?: ReactNode;
+  /** Runs in place of closing, to ask about unsaved work first. A drag then cannot close it. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet. The sheet host opens and closes it through its slot. */
+export function Sheet({
+  title,
+  subtitle,
+  variant = 'fit',
+  footer,
+  onDismiss,
+  children,
+}: Props): ReactElement {
+  const { onRequestClose } = useSheetSlot();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.x4);
+  // The library's own sizing counts the scrolling part alone, without a header or footer beside it.
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const fitted = bodyHeight
+    ? Math.ceil(headerHeight + bodyHeight + footerHeight)
+    : UNMEASURED_HEIGHT;
+
+  if (variant === 'full') {
+    return (
+      <SheetFrame title={title} height="full" onDismiss={onDismiss}>
+        {children}
+      </SheetFrame>
+    );
+  }
+
+  return (
+    <SheetFrame title={title} height={variant === 'tall' ? '100%' : fitted} onDismiss={onDismiss}>
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        <SheetHeader title={title} subtitle={subtitle} onClose={onDismiss ?? onRequestClose} />
+      </View>
+      {variant === 'tall' ? (
+        <View style={styles.bare}>{children}</View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+            style={styles.body}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      )}
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={{ paddingBottom }}
+      >
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  bare: { flex: 1 },
+  body: { gap: space.x3, paddingHorizontal: space.side, paddingVertical: space.x1 },
+  footer: { gap: space.x2, paddingHorizontal: space.side, paddingTop: space.x3 },
+});

@@ -1,0 +1,106 @@
+import SlidingPanel from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationMs, radius, size, space, themedStyles } from '@/theme';
+
+import { useSheetSlot } from './SheetSlot';
+import { useDialog } from './useDialog';
+
+/** How far a finger goes up or down to drag the sheet, or sideways to leave it to a slider. */
+const DRAG_SLOP: [number, number] = [-12, 12];
+const CLOSED_INDEX = -1;
+
+interface Props {
+  title: string;
+  /** In points, as a percentage of the room below the status bar, or the whole window. */
+  height: number | `${number}%` | 'full';
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+/** What every sheet does: slide in and out over a backdrop, as a modal dialog. */
+export function SheetFrame({ title, height, onDismiss, children }: Props): ReactElement {
+  const { isOpen, isTop, onRequestClose, onClosed } = useSheetSlot();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFull = height === 'full';
+  const isActive = isOpen && isTop;
+  const dismiss = onDismiss ?? onRequestClose;
+  const dialog = useDialog(isActive, dismiss);
+
+  const panel = useRef<SlidingPanel>(null);
+  const snapPoints = useMemo(() => [isFull ? '100%' : height], [isFull, height]);
+  const index = useSharedValue(CLOSED_INDEX);
+  const fade = useAnimatedStyle(() => ({ opacity: index.get() - CLOSED_INDEX }));
+
+  const finishClosing = useEffectEvent(onClosed);
+  useEffect(() => {
+    if (isOpen) return;
+    Keyboard.dismiss();
+    panel.current?.forceClose({ duration: durationMs.exit });
+    // The library reports nothing for a sheet that is closed before its first layout.
+    const timer = setTimeout(() => finishClosing(), durationMs.exit);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  return (
+    <View
+      ref={dialog}
+      role="dialog"
+      aria-label={title}
+      aria-modal={isActive}
+      aria-hidden={!isActive}
+      onAccessibilityEscape={() => dismiss()}
+      style={[StyleSheet.absoluteFill, styles.dialog, !isOpen && styles.leaving]}
+    >
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, fade]}>
+        <Pressable tabIndex={-1} onPress={() => dismiss()} style={styles.outside} />
+      </Animated.View>
+      <View style={[styles.lane, !isFull && styles.phoneWide]}>
+        <SlidingPanel
+          ref={panel}
+          snapPoints={snapPoints}
+          animatedIndex={index}
+          topInset={isFull ? 0 : insets.top + space.x6}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enablePanDownToClose={!onDismiss}
+          activeOffsetY={DRAG_SLOP}
+          failOffsetX={DRAG_SLOP}
+          keyboardBlurBehavior="restore"
+          enableBlurKeyboardOnGesture
+          handleComponent={null}
+          backgroundComponent={null}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onAnimate={(_from, to) => to === CLOSED_INDEX && isOpen && onRequestClose()}
+          onClose={() => isOpen && onRequestClose()}
+        >
+          <View style={[styles.surface, !isFull && styles.rounded]}>{children}</View>
+        </SlidingPanel>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  dialog: { outlineStyle: 'solid', outlineWidth: 0 },
+  leaving: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: palette.scrim },
+  outside: { flex: 1, cursor: 'auto' },
+  lane: { flex: 1, width: '100%', alignSelf: 'center', pointerEvents: 'box-none' },
+  phoneWide: { maxWidth: size.sheetWidth },
+  surface: { flex: 1, overflow: 'hidden', backgroundColor: palette.sheet },
+  rounded: { borderTopLeftRadius: radius.large, borderTopRightRadius: radius.large },
+}));
