@@ -1,8 +1,9 @@
 import type { Kind } from '@/types/sound';
 
 interface SceneColors {
-  /** From the top of the picture to the horizon. White text must read on the first two. */
-  backdrop: readonly [string, string, string];
+  /** From the top of the picture to the horizon. The player's text must read on it. */
+  sky: readonly [string, string];
+  afterglow: string;
   /** The nearest silhouettes, and the plain ground under the player's controls. */
   ground: string;
   [part: string]: unknown;
@@ -11,9 +12,10 @@ interface SceneColors {
 /** The scenes' colours, the same in both themes. A list is a gradient from top to bottom. */
 export const SCENE_COLORS = {
   rain: {
-    backdrop: ['#0c1730', '#234a74', '#6b9cbd'],
+    sky: ['#0c1730', '#28588a'],
+    afterglow: '#6b9cbd',
     ground: '#0a1322',
-    hills: ['#33608a', '#6493b4', '#4a789d'],
+    hills: ['#27507b', '#4f7fa5', '#6493b4'],
     farPines: ['#2a5077', '#44719a'],
     nearPines: ['#16304f', '#214266'],
     pond: '#3f6d96',
@@ -24,35 +26,40 @@ export const SCENE_COLORS = {
     window: '#ffd58f',
   },
   thunder: {
-    backdrop: ['#0f0d24', '#2c2658', '#6f5ca6'],
+    sky: ['#0f0d24', '#2c2658'],
+    afterglow: '#6f5ca6',
     ground: '#0d0b1d',
-    farCloud: ['#221d48', '#4b3f88'],
-    midCloud: ['#1a163a', '#3d3374'],
-    nearCloud: ['#13102c', '#2a2356'],
+    farCloud: ['#1d1840', '#3a3072'],
+    midCloud: ['#17133a', '#2e265e'],
+    nearCloud: ['#15122f', '#221c49'],
     hills: ['#3f3474', '#2a2254'],
     field: '#231c48',
     flash: '#cdbcff',
     bolt: '#fffaf0',
+    window: '#ffc880',
   },
   fire: {
-    backdrop: ['#150d24', '#4d2143', '#e0784a'],
+    sky: ['#150d24', '#652650'],
+    afterglow: '#ee8850',
     ground: '#170c1a',
     stars: '#ffe6d6',
-    mountains: ['#54264a', '#843c4e', '#a34d4c'],
+    mountains: ['#4a2046', '#73344d', '#9a484c'],
     pines: '#381a36',
     firelight: '#ff8a3c',
     tent: ['#c96a45', '#f7ae66'],
-    tentShade: '#6e3036',
+    tentShade: '#4f2230',
     flame: ['#ff6a35', '#ffb347'],
     heart: ['#ffd978', '#fff8dc'],
     logs: '#4a1f1c',
     sparks: '#ffcf85',
   },
   water: {
-    backdrop: ['#07182b', '#104a63', '#7cc2b6'],
+    sky: ['#07182b', '#115672'],
+    afterglow: '#7cc2b6',
     ground: '#061622',
     moon: '#f8f3da',
     moonlight: '#c9f2e2',
+    wisps: '#8fcbc2',
     sea: ['#2f8a9a', '#1b677f'],
     farSwell: ['#1a667e', '#0d3d58'],
     nearSwell: ['#114a66', '#092a41'],
@@ -61,7 +68,8 @@ export const SCENE_COLORS = {
     lamp: '#ffd98f',
   },
   forest: {
-    backdrop: ['#061719', '#17483f', '#5c9f78'],
+    sky: ['#061719', '#17483f'],
+    afterglow: '#5c9f78',
     ground: '#061412',
     sunlight: '#f6f0b0',
     farPines: '#2b6b57',
@@ -69,7 +77,8 @@ export const SCENE_COLORS = {
     meadow: ['#4c8c62', '#173f33'],
   },
   night: {
-    backdrop: ['#080b22', '#1d2559', '#4f5596'],
+    sky: ['#080b22', '#1d2559'],
+    afterglow: '#4f5596',
     ground: '#080a1b',
     stars: '#eef0ff',
     moon: ['#fff6d2', '#f0cb78'],
@@ -80,9 +89,10 @@ export const SCENE_COLORS = {
     fireflies: '#f2f09a',
   },
   fan: {
-    backdrop: ['#0d121e', '#1c2538', '#28334a'],
+    sky: ['#0c1122', '#202b4a'],
+    afterglow: '#2b3658',
     ground: '#0b0f1a',
-    spill: '#8f9fc8',
+    spill: '#a9a3cf',
     dusk: ['#41598c', '#8e97bb', '#f0bfa4', '#ffd9a0'],
     rooftops: '#565d88',
     lights: '#fff0c9',
@@ -92,7 +102,8 @@ export const SCENE_COLORS = {
     brass: '#e8b877',
   },
   noise: {
-    backdrop: ['#170e26', '#4f2555', '#cf6f96'],
+    sky: ['#170e26', '#5c2a64'],
+    afterglow: '#cf6f96',
     ground: '#160b19',
     light: '#ffe3ee',
     haze: '#ffa9bf',
@@ -105,7 +116,8 @@ export const SCENE_COLORS = {
     ],
   },
   own: {
-    backdrop: ['#090f28', '#18296a', '#3f62bd'],
+    sky: ['#090f28', '#18296a'],
+    afterglow: '#3f62bd',
     ground: '#080d20',
     stars: '#e8eeff',
     aurora: '#6fe0e0',

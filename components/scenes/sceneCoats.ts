@@ -1,7 +1,7 @@
 import { SCENE_COLORS } from '@/theme/scenes';
 import type { Kind } from '@/types/sound';
 
-import type { Coat } from './coats';
+import { blended, veiled, type Coat } from './coats';
 import { drawFan } from './drawings/fan';
 import { drawFire } from './drawings/fire';
 import { drawForest } from './drawings/forest';
@@ -26,23 +26,20 @@ const DRAWINGS: Record<Kind, (frame: Frame) => Coat[]> = {
   own: drawOwn,
 };
 
-/** The afterglow lies between these heights in every frame, which keeps the sky above it dark. */
-const AFTERGLOW = { top: 140, bottom: 45 };
+/** The afterglow hugs the horizon even in a tall frame, whose upper sky must stay dark for text. */
+const AFTERGLOW_HEIGHT = 240;
+const AFTERGLOW_OPACITIES = [0, 0.03, 0.12, 0.29, 0.54, 0.85, 1, 1];
 
 const drawn: Partial<Record<`${Kind} ${SceneVariant}`, Coat[]>> = {};
 
 /** A scene's coats from back to front, worked out the first time that they are shown. */
 export function sceneCoats(kind: Kind, variant: SceneVariant): Coat[] {
   const frame = FRAMES[variant];
-  return (drawn[`${kind} ${variant}`] ??= [backdrop(kind, frame), ...DRAWINGS[kind](frame)]);
+  return (drawn[`${kind} ${variant}`] ??= [...backdrop(kind, frame), ...DRAWINGS[kind](frame)]);
 }
 
-function backdrop(kind: Kind, { left, right, top }: Frame): Coat {
-  const offsets = [0, 1 + AFTERGLOW.top / top, 1 + AFTERGLOW.bottom / top];
-  const stops = SCENE_COLORS[kind].backdrop.map((color, index) => ({
-    offset: offsets[index],
-    color,
-    opacity: 1,
-  }));
-  return { path: block([left, top], right - left, -top), paint: { direction: 'down', stops } };
+function backdrop(kind: Kind, { left, right, top }: Frame): Coat[] {
+  const { sky, afterglow } = SCENE_COLORS[kind];
+  const band = (height: number): string => block([left, -height], right - left, height);
+  return [blended(band(-top), sky), veiled(band(AFTERGLOW_HEIGHT), afterglow, AFTERGLOW_OPACITIES)];
 }

@@ -23,18 +23,11 @@ export function iconFrame(reach: number): Frame {
 export const ICON_BACKGROUND: Coat[] = [
   blended(block([-130, -118], 260, 260), SKY),
   blended(
-    stand(pine, 76, [
-      [-112, 50],
-      [-92, 62],
-      [-72, 56],
-      [-54, 40],
-      [-41, 30],
-      [43, 28],
-      [57, 42],
-      [75, 58],
-      [96, 48],
-      [114, 60],
-    ]),
+    stand(pine, {
+      y: 76,
+      at: [-112, -92, -72, -54, -41, 43, 57, 75, 96, 114],
+      tall: [50, 62, 56, 40, 30, 28, 42, 58, 48, 60],
+    }),
     colors.nearPines,
   ),
   solid(KNOLL, colors.ground),

@@ -4,7 +4,7 @@ import { blended, glow, placed, solid, traced, veiled, type Coat } from '../coat
 import { DEPTH, REACH } from '../frames';
 import { dice } from '../shapes/dice';
 import { around, block, outline, oval, polyline, repeated } from '../shapes/outline';
-import { blade, stand } from '../shapes/plants';
+import { spray } from '../shapes/plants';
 import { scattered } from '../shapes/specks';
 
 const colors = SCENE_COLORS.fan;
@@ -23,13 +23,14 @@ const RIBBONS =
 const SHELF_THINGS =
   'M-96 -34H-72L-76 -10H-92ZM-270 -18H-222V-10H-270ZM-265 -26H-226V-19H-265Z' +
   'M204 -52H213V-10H204ZM214 -46H225V-10H214ZM226 -48L234 -50L245 -12L237 -10Z';
+const CORD = `M${-REACH} -166${'q70 32 140 0'.repeat(6)}`;
 
 /** A desk fan at an open window, over the rooftops at dusk. */
 export function drawFan(): Coat[] {
   const roll = dice(6);
   const rooftops = repeated(
     12,
-    (index) => outline`M${-110 + index * 21} -26v${-roll(14, 42)}h21V-26Z`,
+    (index) => outline`M${-110 + index * 21} -26v${-roll(19, 46)}h21V-26Z`,
   );
   const litRooms = scattered((at) => block(at, 2, 3), {
     seed: 2,
@@ -37,16 +38,7 @@ export function drawFan(): Coat[] {
     apart: 11,
   });
   const casement = repeated(2, (index) => block([-110, -146], 84 + index * 168, 120));
-  const leaves = stand(blade, -32, [
-    [-93, 30],
-    [-90, 44],
-    [-88, 36],
-    [-86, 52],
-    [-84, 30],
-    [-82, 46],
-    [-80, 38],
-    [-78, 28],
-  ]);
+  const plant = spray([-84, -31], 7, 46, 0.36);
   const spokes = repeated(24, (index) =>
     polyline([around(index / 24, 8), around((index + 1) / 24, 43)]),
   );
@@ -58,8 +50,10 @@ export function drawFan(): Coat[] {
     traced(`${casement}M-136 -152H172M-118 -24H150`, colors.casement, 4),
     veiled(CURTAINS, colors.curtains, [0.3, 0.55, 0.3]),
     solid(FOLDS, colors.casement, 0.25),
-    solid(block([-REACH, -11], 2 * REACH, DEPTH + 11) + SHELF_THINGS, colors.ground),
-    traced(leaves, colors.ground, 2),
+    solid(block([-REACH, -11], 2 * REACH, DEPTH + 11) + SHELF_THINGS + plant, colors.ground),
+    traced(CORD, colors.ground, 1.2),
+    solid(bulbs(7), colors.brass, 0.1),
+    solid(bulbs(2.2), colors.lights, 0.9),
     ...placed([62, -78], 1, [
       solid(
         repeated(4, (index) => vane(index / 4 + 0.05)),
@@ -73,6 +67,14 @@ export function drawFan(): Coat[] {
       solid(oval([0, 0], 3.5), colors.brass),
     ]),
   ];
+}
+
+/** Fairy lights, five to each swag of the cord. */
+function bulbs(radius: number): string {
+  return repeated(30, (index) => {
+    const along = ((index % 5) + 0.5) / 5;
+    return oval([-REACH + (index + 0.5) * 28, -163 + 64 * along * (1 - along)], radius);
+  });
 }
 
 /** One petal-shaped blade, a number of turns round the hub. */

@@ -23,23 +23,17 @@ const TENT_DOOR = 'M0 -42Q4 -16 15 1H-13Q-2 -18 0 -42Z';
 export function drawFire(frame: Frame): Coat[] {
   const updraft = { left: -22, right: 30, top: -112, bottom: -50 };
   const stones = repeated(7, (index) => oval([(index - 3) * 11, 4 - Math.abs(index - 3)], 6, 4));
-  const tallPines = stand(pine, -14, [
-    [-350, 120],
-    [-268, 136],
-    [-226, 96],
-    [-178, 128],
-    [148, 96],
-    [184, 146],
-    [250, 104],
-    [332, 130],
-    [376, 92],
-  ]);
+  const tallPines = stand(pine, {
+    y: -3,
+    at: [-350, -268, -226, -178, 148, 184, 250, 332, 376],
+    tall: [120, 136, 96, 128, 96, 146, 104, 130, 92],
+  });
   return [
     solid(stars(2, frame), colors.stars, 0.6),
     blended(mountains(5, [52, 112]), colors.mountains),
-    solid(row(pine, { seed: 4, y: -16, heights: [26, 54], apart: 11 }), colors.pines),
+    solid(row(pine, { seed: 4, y: -4, heights: [40, 62], apart: 11 }), colors.pines),
     solid(foreground({ seed: 6, y: -22, swing: 2 }) + tallPines, colors.ground),
-    glow([56, -46], [130, 100], colors.firelight, 0.7),
+    glow([56, -48], [130, 76], colors.firelight, 0.7),
     glow([46, -11], [140, 17], colors.firelight, 0.8),
     ...placed([-56, -16], 1, [
       solid(TENT_SIDE, colors.tentShade),

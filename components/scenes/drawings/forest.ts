@@ -21,28 +21,18 @@ const BIRDS = 'M-34 -128q5 -3 8 2q3 -5 8 -3M-8 -141q4 -2 6 2q3 -4 7 -2M-52 -144q
 /** A stag in a misty clearing at first light. */
 export function drawForest(): Coat[] {
   const clearing = { left: -90, right: 150, top: -110, bottom: -20 };
-  const midPines = stand(pine, -16, [
-    [-390, 140],
-    [-318, 150],
-    [-262, 118],
-    [-214, 160],
-    [-132, 164],
-    [-92, 124],
-    [-58, 84],
-    [128, 118],
-    [160, 168],
-    [240, 140],
-    [286, 112],
-    [372, 150],
-  ]);
-  const tallPines = stand(pine, -6, [
-    [-356, 220],
-    [-270, 176],
-    [-176, 250],
-    [200, 232],
-    [320, 200],
-  ]);
+  const midPines = stand(pine, {
+    y: -16,
+    at: [-390, -318, -262, -214, -132, -92, -58, 128, 160, 240, 286, 372],
+    tall: [140, 150, 118, 160, 164, 124, 84, 118, 168, 140, 112, 150],
+  });
+  const tallPines = stand(pine, {
+    y: 16,
+    at: [-356, -270, -176, 200, 320],
+    tall: [220, 176, 250, 232, 200],
+  });
   const grass = row(blade, { seed: 5, y: -9, heights: [6, 16], apart: 6 });
+  const motes = scattered(dot([0.4, 1.1]), { seed: 3, over: clearing, apart: 32 });
   return [
     glow([44, -76], [190, 130], colors.sunlight, 0.95),
     veiled(
@@ -53,10 +43,10 @@ export function drawForest(): Coat[] {
     blended(hills({ seed: 2, y: -29, swing: 5 }), colors.meadow),
     glow([44, -50], [110, 64], colors.sunlight, 0.85),
     blended(midPines, colors.midPines),
-    veiled(SUNBEAMS, colors.sunlight, [0, 0.04, 0.2, 0]),
+    veiled(SUNBEAMS, colors.sunlight, [0, 0.02, 0.17, 0]),
+    solid(motes, colors.sunlight, 0.8),
     solid(foreground({ seed: 4, y: -12, swing: 2 }) + tallPines + grass, colors.ground),
     traced(BIRDS, colors.ground, 1.1, 0.7),
     ...placed([52, -11], 1.05, [solid(STAG, colors.ground), traced(ANTLERS, colors.ground, 1.6)]),
-    solid(scattered(dot([0.4, 1.1]), { seed: 3, over: clearing, apart: 32 }), colors.sunlight, 0.8),
   ];
 }

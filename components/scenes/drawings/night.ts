@@ -4,7 +4,7 @@ import { blended, glow, placed, solid, traced, type Coat } from '../coats';
 import type { Frame } from '../frames';
 import { foreground, hills } from '../shapes/land';
 import { oval, type Spot } from '../shapes/outline';
-import { blade, cattail, row, stand } from '../shapes/plants';
+import { blade, cattail, row, spray, stand } from '../shapes/plants';
 import { dot, scattered, stars } from '../shapes/specks';
 
 const colors = SCENE_COLORS.night;
@@ -19,6 +19,22 @@ const TREE =
   'Q144 -132 148 -156Q149 -130 159 -112Q166 -102 170 -92Q178 -112 176 -134L166 -164L179 -142' +
   'Q186 -160 184 -184Q191 -158 183 -132L183 -114Q204 -122 214 -148Q210 -118 183 -104Q179 -90 179 -76' +
   'Q208 -80 234 -102Q214 -74 179 -63Q178 -26 194 0Z';
+const TWIGS: Spot[] = [
+  [91, -94],
+  [123, -132],
+  [136, -118],
+  [148, -154],
+  [148, -134],
+  [167, -162],
+  [170, -126],
+  [184, -182],
+  [187, -154],
+  [200, -124],
+  [213, -146],
+  [208, -86],
+  [232, -100],
+];
+const DOZING_EYES = 'M-7.2 -33a2.5 2.5 0 0 0 5 0M2.2 -33a2.5 2.5 0 0 0 5 0M0 -28.5v1.5';
 
 /** An owl against the full moon, over a marsh of fireflies. */
 export function drawNight(frame: Frame): Coat[] {
@@ -28,26 +44,19 @@ export function drawNight(frame: Frame): Coat[] {
     oval([80, -92], 9) +
     oval([42, -130], 3.5) +
     oval([22, -90], 4);
+  const leaves = TWIGS.map((twig) => spray(twig, 6, 17, 0.72)).join('');
   const grass = row(blade, { seed: 8, y: -7, heights: [8, 26], apart: 5 });
-  const cattails = stand(cattail, -6, [
-    [-344, 70],
-    [-322, 56],
-    [-258, 78],
-    [-236, 60],
-    [-182, 76],
-    [-162, 96],
-    [-141, 70],
-    [-120, 84],
-    [-98, 56],
-    [262, 62],
-    [284, 80],
-    [356, 68],
-  ]);
-  const fireflies = scattered(dot([0.7, 1.5]), {
-    seed: 4,
-    over: { ...frame, top: -50, bottom: -16 },
-    apart: 36,
+  const cattails = stand(cattail, {
+    y: -6,
+    at: [-344, -322, -258, -236, -182, -162, -141, -120, -98, 262, 284, 356],
+    tall: [70, 56, 78, 60, 76, 96, 70, 84, 56, 62, 80, 68],
   });
+  const fireflies = (size: number): string =>
+    scattered(dot([0.6 * size, 1.5 * size]), {
+      seed: 4,
+      over: { ...frame, top: -50, bottom: -16 },
+      apart: 36,
+    });
   return [
     solid(stars(9, frame, 32), colors.stars, 0.7),
     glow(MOON, [150, 130], colors.moonlight, 0.6),
@@ -55,13 +64,16 @@ export function drawNight(frame: Frame): Coat[] {
     solid(craters, colors.craters, 0.22),
     blended(hills({ seed: 7, y: -50, swing: 12 }), colors.farHills),
     blended(hills({ seed: 3, y: -32, swing: 9 }), colors.nearHills),
-    solid(foreground({ seed: 2, y: -10, swing: 2 }) + grass + cattails + TREE, colors.ground),
+    solid(
+      foreground({ seed: 2, y: -10, swing: 2 }) + grass + cattails + TREE + leaves,
+      colors.ground,
+    ),
     ...placed([54, -72], 1, [
       solid(OWL, colors.ground),
-      traced(oval([-4.4, -32.5], 2.1) + oval([4.4, -32.5], 2.1), colors.moonlight, 1.5),
+      traced(DOZING_EYES, colors.moonlight, 1.2),
     ]),
-    traced(fireflies, colors.fireflies, 10, 0.07),
-    traced(fireflies, colors.fireflies, 4, 0.2),
-    solid(fireflies, colors.fireflies),
+    solid(fireflies(4.2), colors.fireflies, 0.07),
+    solid(fireflies(2.2), colors.fireflies, 0.18),
+    solid(fireflies(1), colors.fireflies),
   ];
 }

@@ -1,6 +1,6 @@
 import { SCENE_COLORS } from '@/theme/scenes';
 
-import { blended, glow, solid, traced, veiled, type Coat } from '../coats';
+import { blended, solid, traced, veiled, type Coat } from '../coats';
 import type { Frame } from '../frames';
 import { crest, foreground, hills, type Contour } from '../shapes/land';
 import { oval, type Spot } from '../shapes/outline';
@@ -9,6 +9,8 @@ import { dot, scattered } from '../shapes/specks';
 const colors = SCENE_COLORS.noise;
 
 const SUN: Spot = [48, -96];
+const HALOS = [58, 82, 118, 170, 250];
+const GRAIN_TOP = -300;
 
 /** From far to near the waves lengthen and darken, as noise does from white to brown. */
 const WAVES: Contour[] = [
@@ -18,16 +20,16 @@ const WAVES: Contour[] = [
   { seed: 4, y: -28, swing: 13, wavelength: 300 },
 ];
 
-/** Dunes shaped like waveforms, under a low sun in a grainy sky. */
+/** Dunes shaped like waveforms, under a low sun that ripples through a grainy sky. */
 export function drawNoise(frame: Frame): Coat[] {
   const grain = scattered(dot([0.35, 0.8]), {
     seed: 7,
-    over: { ...frame, bottom: -76 },
+    over: { ...frame, top: Math.max(frame.top, GRAIN_TOP), bottom: -76 },
     apart: 20,
   });
   return [
-    veiled(grain, colors.light, [0.2, 0.6]),
-    glow(SUN, [180, 120], colors.haze, 0.7),
+    veiled(grain, colors.light, [0.05, 0.7]),
+    ...HALOS.map((radius) => solid(oval(SUN, radius), colors.haze, 5 / radius)),
     blended(oval(SUN, 42), colors.sun),
     ...WAVES.flatMap((wave, index) => [
       blended(hills(wave), colors.waves[index]),

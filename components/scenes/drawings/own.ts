@@ -24,19 +24,15 @@ const CAT =
 /** Someone in headphones by a lake, under an aurora shaped like a recording. */
 export function drawOwn(frame: Frame): Coat[] {
   const grass = row(blade, { seed: 3, y: -8, heights: [5, 13], apart: 7 });
-  const tallPines = stand(pine, -6, [
-    [-366, 126],
-    [-300, 98],
-    [-222, 84],
-    [-186, 122],
-    [190, 92],
-    [276, 128],
-    [318, 90],
-  ]);
+  const tallPines = stand(pine, {
+    y: -6,
+    at: [-366, -300, -222, -186, 190, 276, 318],
+    tall: [126, 98, 84, 122, 92, 128, 90],
+  });
   return [
     solid(stars(12, frame, 40), colors.stars, 0.65),
     glow([36, -66], [230, 120], colors.aurora, 0.6),
-    veiled(waveform(-1), colors.bars, [0.15, 0.75, 1]),
+    veiled(waveform(-1), colors.bars, [0.04, 0.55, 1]),
     solid(mountains(8, [45, 66]), colors.mountains),
     blended(block([-REACH, SHORELINE], 2 * REACH, -SHORELINE), colors.lake),
     veiled(waveform(0.34), colors.bars, [0.5, 0]),

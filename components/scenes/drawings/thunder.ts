@@ -4,16 +4,16 @@ import { blended, glow, placed, solid, traced, type Coat } from '../coats';
 import { REACH, type Frame } from '../frames';
 import { dice } from '../shapes/dice';
 import { foreground, hills } from '../shapes/land';
-import { around, outline, oval, polyline, repeated } from '../shapes/outline';
+import { around, outline, oval, panes, polyline, repeated } from '../shapes/outline';
 import { blade, row } from '../shapes/plants';
 import { scattered, streak } from '../shapes/specks';
 
 const colors = SCENE_COLORS.thunder;
 
 const BOLT =
-  'M78 -140L62 -106L72 -101L52 -72L60 -68L44 -30L65 -70.5L58 -74L79 -103.5L69 -108L87 -140Z';
+  'M80 -142L71 -122L74 -113L61 -98L64 -86L53 -72L56 -62L46 -48L44 -26L47.5 -47.5L58 -61.5L55.5 -71.5L67 -85.5L64.5 -97.5L78 -112L75.5 -122L85 -142Z';
 const FORKS =
-  'M65 -107L46 -99L42 -87L26 -78L23 -66M75 -102L91 -88L88 -78L103 -64L104 -54M91 -88L107 -85';
+  'M73 -121L57 -115L52 -105L38 -100L33 -88L22 -82M52 -105L49 -93M66 -86L77 -79L78 -69L89 -61L90 -52M76 -112L92 -104L96 -95L110 -90';
 const TOWER = 'M-2 4L-14 82M2 4L14 82M-5 24H5L-8 43H8L-11 62H11L-14 82M0 0H26';
 const VANE = 'M22 -2L40 -8L36 0L40 8L22 2Z';
 const BARN = 'M-166 -8V-34L-159 -47L-143 -55L-127 -47L-120 -34L-102 -27V-8Z';
@@ -36,17 +36,18 @@ export function drawThunder(frame: Frame): Coat[] {
   return [
     blended(cloudBank(3, -112, frame), colors.farCloud),
     glow([66, -92], [190, 120], colors.flash, 0.8),
+    traced(BOLT, colors.bolt, 5, 0.14),
     solid(BOLT, colors.bolt),
-    traced(FORKS, colors.bolt, 1, 0.85),
+    traced(FORKS, colors.bolt, 0.8, 0.8),
     blended(cloudBank(11, -138, frame), colors.midCloud),
     blended(cloudBank(6, -166, frame), colors.nearCloud),
-    solid(cloudBank(9, -236, frame), colors.ground, 0.2),
-    solid(cloudBank(14, -340, frame), colors.ground, 0.2),
+    solid(cloudBank(9, -236, frame), colors.ground, 0.28),
+    solid(cloudBank(14, -340, frame), colors.ground, 0.35),
     blended(hills({ seed: 5, y: -38, swing: 8 }), colors.hills),
-    glow([45, -35], [64, 16], colors.bolt, 0.7),
     solid(hills({ seed: 9, y: -22, swing: 5 }), colors.field),
     traced(rain, colors.flash, 0.8, 0.16),
     solid(foreground({ seed: 3, y: -11, swing: 2 }) + grass + BARN, colors.ground),
+    solid(panes([-148, -38], 10), colors.window),
     traced(fence, colors.ground, 1.4),
     ...placed([-78, -90], 1, [
       traced(TOWER, colors.ground, 1.6),

@@ -3,7 +3,7 @@ import { SCENE_COLORS } from '@/theme/scenes';
 import { blended, glow, placed, solid, traced, veiled, type Coat } from '../coats';
 import { REACH, type Frame } from '../frames';
 import { crest, foreground, hills, type Contour } from '../shapes/land';
-import { block, oval } from '../shapes/outline';
+import { block, oval, sliver } from '../shapes/outline';
 import { glitter, stars } from '../shapes/specks';
 
 const colors = SCENE_COLORS.water;
@@ -18,21 +18,27 @@ const TRIM =
 
 const FAR_SWELL: Contour = { seed: 3, y: -39, swing: 3.5, wavelength: 130 };
 const NEAR_SWELL: Contour = { seed: 8, y: -24, swing: 6, wavelength: 190 };
-const SHORE: Contour = { seed: 5, y: -7, swing: 6, wavelength: 290 };
+const SHORE: Contour = { seed: 5, y: -8, swing: 6, wavelength: 290 };
 
 /** The moon rising over the sea, off a lighthouse point. */
 export function drawWater(frame: Frame): Coat[] {
+  const wisps =
+    sliver([108, -91], 52, 2.6) +
+    sliver([140, -97], 36, 2) +
+    sliver([12, -80], 48, 2) +
+    sliver([262, -104], 60, 2.6);
   return [
     solid(stars(6, frame), colors.moon, 0.65),
     glow([66, -102], [130, 110], colors.moonlight, 0.6),
-    solid(oval([66, -104], 25), colors.moon),
+    solid(oval([66, -104], 28), colors.moon),
+    solid(wisps, colors.wisps, 0.55),
     blended(block([-REACH, -62], 2 * REACH, 40), colors.sea),
     solid(HEADLAND + SAILBOAT, colors.rock),
     ...placed([-106, -74], 1, [
+      glow([0, -51], [150, 9], colors.lamp, 0.9),
       blended(TOWER, colors.tower),
-      glow([0, -51], [54, 30], colors.lamp, 0.8),
-      solid(block([-4.5, -55], 9, 9), colors.lamp),
       solid(TRIM, colors.rock),
+      solid(block([-4.5, -55], 9, 9) + block([-24, -8], 4, 4), colors.lamp),
     ]),
     blended(hills(FAR_SWELL), colors.farSwell),
     blended(hills(NEAR_SWELL), colors.nearSwell),

@@ -23,6 +23,11 @@ export function oval([x, y]: Spot, rx: number, ry = rx): string {
   return outline`M${x - rx} ${y}A${rx} ${ry} 0 0 1 ${x + rx} ${y}A${rx} ${ry} 0 0 1 ${x - rx} ${y}Z`;
 }
 
+/** An oval with pointed ends: a ripple, or a wisp of cloud. */
+export function sliver([x, y]: Spot, rx: number, ry: number): string {
+  return outline`M${x - rx} ${y}q${rx} ${-2 * ry} ${2 * rx} 0q${-rx} ${2 * ry} ${-2 * rx} 0Z`;
+}
+
 /** A rectangle, from its top left corner. */
 export function block([x, y]: Spot, width: number, height: number): string {
   return outline`M${x} ${y}h${width}v${height}h${-width}Z`;

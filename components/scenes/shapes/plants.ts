@@ -1,6 +1,6 @@
 import { REACH } from '../frames';
 import { dice, type Roll, type Span } from './dice';
-import { outline, polyline, repeated, type Spot } from './outline';
+import { around, outline, polyline, repeated, type Spot } from './outline';
 
 /** Draws one plant, a little unlike any other. */
 type Plant = (foot: Spot, height: number, roll: Roll) => string;
@@ -21,9 +21,16 @@ export function row(plant: Plant, { seed, y, heights, apart }: Planting): string
   );
 }
 
+interface Grouping {
+  y: number;
+  /** Where each plant stands, and how tall it is. */
+  at: number[];
+  tall: number[];
+}
+
 /** Plants set one by one, to frame a subject. */
-export function stand(plant: Plant, y: number, plants: [x: number, height: number][]): string {
-  return plants.map(([x, height]) => plant([x, y], height, dice(x))).join('');
+export function stand(plant: Plant, { y, at, tall }: Grouping): string {
+  return at.map((x, index) => plant([x, y], tall[index], dice(x))).join('');
 }
 
 /** A conifer. Taller ones have more tiers, so distant rows stay cheap. */
@@ -58,3 +65,17 @@ export const cattail: Plant = ([x, y], height, roll) => {
     stem + head + blade([x - 4, y], height * 0.7, roll) + blade([x + 3, y], height * 0.6, roll)
   );
 };
+
+/** Pointed leaves that fan out upward from one spot, across a number of turns. */
+export function spray([x, y]: Spot, count: number, length: number, turns: number): string {
+  const roll = dice(x);
+  return repeated(count, (index) => {
+    const heading = -0.25 + turns * (index / (count - 1) - 0.5) + roll(-0.012, 0.012);
+    const reach = length * roll(0.7, 1);
+    const spot = (turn: number, share: number): string => {
+      const [dx, dy] = around(heading + turn, reach * share);
+      return outline`${x + dx} ${y + dy}`;
+    };
+    return `M${x} ${y}Q${spot(-0.055, 0.72)} ${spot(0, 1)}Q${spot(0.055, 0.72)} ${x} ${y}Z`;
+  });
+}

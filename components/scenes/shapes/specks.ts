@@ -1,6 +1,6 @@
 import type { Frame } from '../frames';
 import { dice, type Roll, type Span } from './dice';
-import { outline, oval, repeated, type Spot } from './outline';
+import { outline, oval, repeated, sliver, type Spot } from './outline';
 
 type Speck = (at: Spot, roll: Roll) => string;
 
@@ -50,8 +50,7 @@ export function glitter([x, y]: Spot, width: number, length: number): string {
   return repeated(count, (index) => {
     const near = index / count;
     const half = width * (0.2 + 0.3 * near) * roll(0.45, 1.1);
-    const start = x - half + width * (0.1 + near) * roll(-0.25, 0.25);
-    const bulge = 1.2 + near;
-    return outline`M${start} ${y + near * length}q${half} ${-bulge} ${2 * half} 0q${-half} ${bulge} ${-2 * half} 0Z`;
+    const drift = width * (0.1 + near) * roll(-0.25, 0.25);
+    return sliver([x + drift, y + near * length], half, 0.6 + near / 2);
   });
 }
