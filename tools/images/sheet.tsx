@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { BrandMark } from '@/components/scenes/BrandMark';
 import { Painting } from '@/components/scenes/Painting';
 import { Scene } from '@/components/scenes/Scene';
+import { paletteFor } from '@/theme/colors';
 import { CATEGORIES } from '@/types/sound';
 
 import { ICON_BACKGROUND, ICON_FOREGROUND, iconFrame } from './icon';
@@ -62,10 +63,10 @@ createRoot(document.body).render(
       <BrandMark size={92} color="white" />
     </Plate>
     <Plate file="splash.png" size={1024}>
-      <BrandMark size={SPLASH_MARK_SIZE} color="#a9bdff" />
+      <BrandMark size={SPLASH_MARK_SIZE} color={paletteFor('dark', 'indigo').accent} />
     </Plate>
     <Plate file="splash-light.png" size={1024}>
-      <BrandMark size={SPLASH_MARK_SIZE} color="#3350c4" />
+      <BrandMark size={SPLASH_MARK_SIZE} color={paletteFor('light', 'indigo').accent} />
     </Plate>
     {[...CATEGORIES, 'own' as const].map((kind) => (
       <Plate key={kind} file={`artwork/${kind}.jpg`} size={512}>

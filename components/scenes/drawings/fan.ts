@@ -9,6 +9,8 @@ import { scattered } from '../shapes/specks';
 
 const colors = SCENE_COLORS.fan;
 
+const WINDOW = block([-110, -146], 252, 120);
+const MULLION_RAIL_AND_SILL = 'M-26 -146V-26M-136 -152H172M-118 -24H150';
 const CRESCENT = 'M-62 -132A10 10 0 1 0 -51 -118A9 9 0 0 1 -62 -132Z';
 const CURTAINS =
   'M-128 -152H-88C-90 -104 -112 -62 -158 -34Q-172 -44 -186 -42T-208 -56C-160 -78 -132 -108 -128 -152Z' +
@@ -37,17 +39,16 @@ export function drawFan(): Coat[] {
     over: { left: -106, right: 134, top: -42, bottom: -31 },
     apart: 11,
   });
-  const casement = repeated(2, (index) => block([-110, -146], 84 + index * 168, 120));
   const plant = spray([-84, -31], 7, 46, 0.36);
   const spokes = repeated(24, (index) =>
     polyline([around(index / 24, 8), around((index + 1) / 24, 43)]),
   );
   return [
     glow([16, -70], [340, 170], colors.spill, 0.55),
-    blended(block([-110, -146], 252, 120), colors.dusk),
+    blended(WINDOW, colors.dusk),
     solid(rooftops, colors.rooftops),
     solid(litRooms + CRESCENT, colors.lights),
-    traced(`${casement}M-136 -152H172M-118 -24H150`, colors.casement, 4),
+    traced(WINDOW + MULLION_RAIL_AND_SILL, colors.casement, 4),
     veiled(CURTAINS, colors.curtains, [0.3, 0.55, 0.3]),
     solid(FOLDS, colors.casement, 0.25),
     solid(block([-REACH, -11], 2 * REACH, DEPTH + 11) + SHELF_THINGS + plant, colors.ground),

@@ -4,7 +4,7 @@ import { outline, type Spot } from '../shapes/outline';
 
 export const MARK_FRAME: Frame = { left: -50, right: 50, top: -50, bottom: 50 };
 
-const ROOF_LINE = 'M-43 35H-38L0 4L38 35H43';
+const ROOF_LINE = 'M-41 36L0 4L41 36';
 const DROP_TIPS: Spot[] = [
   [-28, -22],
   [0, -41],

@@ -16,7 +16,7 @@ const FORKS =
   'M73 -121L57 -115L52 -105L38 -100L33 -88L22 -82M52 -105L49 -93M66 -86L77 -79L78 -69L89 -61L90 -52M76 -112L92 -104L96 -95L110 -90';
 const TOWER = 'M-2 4L-14 82M2 4L14 82M-5 24H5L-8 43H8L-11 62H11L-14 82M0 0H26';
 const VANE = 'M22 -2L40 -8L36 0L40 8L22 2Z';
-const BARN = 'M-166 -8V-34L-159 -47L-143 -55L-127 -47L-120 -34L-102 -27V-8Z';
+const BARN = 'M-140 -8V-34l7 -13l16 -8l16 8l7 13l18 7V-8Z';
 
 /** Lightning over a prairie farm, under a low roof of cloud. */
 export function drawThunder(frame: Frame): Coat[] {
@@ -25,7 +25,7 @@ export function drawThunder(frame: Frame): Coat[] {
   );
   const fence = repeated(
     17,
-    (index) => outline`M${-52 + index * 29} -8v-21m0 4q14 4 29 0m-29 7q14 3 29 0`,
+    (index) => outline`M${-30 + index * 29} -8v-21m0 4q14 4 29 0m-29 7q14 3 29 0`,
   );
   const grass = row(blade, { seed: 2, y: -9, heights: [6, 15], apart: 7 });
   const rain = scattered(streak([12, 26], 0.4), {
@@ -47,9 +47,9 @@ export function drawThunder(frame: Frame): Coat[] {
     solid(hills({ seed: 9, y: -22, swing: 5 }), colors.field),
     traced(rain, colors.flash, 0.8, 0.16),
     solid(foreground({ seed: 3, y: -11, swing: 2 }) + grass + BARN, colors.ground),
-    solid(panes([-148, -38], 10), colors.window),
+    solid(panes([-122, -38], 10), colors.window),
     traced(fence, colors.ground, 1.4),
-    ...placed([-78, -90], 1, [
+    ...placed([-54, -90], 1, [
       traced(TOWER, colors.ground, 1.6),
       solid(sails + VANE + oval([0, 0], 3.5), colors.ground),
     ]),
