@@ -5,7 +5,7 @@ const { defineConfig } = require('eslint/config');
 const LAYERS = [
   ['test', 'tools'],
   ['index.ts', 'dev'],
-  ['platform'],
+  ['platform', 'modules'],
   ['boot'],
   ['app'],
   ['components'],
