@@ -5,6 +5,7 @@ const ES_MODULES = [
   '@expo',
   '@gorhom',
   '@audio',
+  'nanoevents',
   'standard-navigation',
   'uuid',
 ];
