@@ -19,10 +19,12 @@ describe('the lock screen', () => {
 
   test('a preview takes the audio and gives it back without a card', async () => {
     const { phone, session } = launchSession();
+    const showCard = jest.spyOn(phone, 'showCard');
     expect(await session.claim()).toBe(true);
-    expect(phone).toMatchObject({ holdsAudio: true, card: null });
+    expect(phone.holdsAudio).toBe(true);
     await session.release();
-    expect(phone).toMatchObject({ holdsAudio: false, card: null });
+    expect(phone.holdsAudio).toBe(false);
+    expect(showCard).not.toHaveBeenCalled();
   });
 
   test('the card follows the title and the state', async () => {
