@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { CATEGORIES, type Category } from '@/types/sound';
 
+import { asDecoded, encodeSound } from './pipeline/encode';
 import { brokenLimits } from './pipeline/limits';
 import { master } from './pipeline/master';
 import { writeAudio, writeEntry } from './pipeline/publish';
@@ -16,10 +17,10 @@ function refuse(reason: string): void {
 }
 
 async function renderSound(category: Category, recipe: Recipe): Promise<void> {
-  const audio = master(recipe);
-  const faults = brokenLimits(audio);
+  const sound = await encodeSound(master(recipe), recipe.quality);
+  const faults = brokenLimits(asDecoded(sound));
   if (faults.length > 0) return refuse(`${recipe.id} was not written. ${faults.join(' ')}`);
-  const files = await writeAudio(SOUNDS_FOLDER, recipe, audio);
+  const files = await writeAudio(SOUNDS_FOLDER, recipe.id, sound);
   await writeEntry(SOUNDS_FOLDER, category, recipe.id, files);
   console.log(`Wrote ${recipe.id}`);
 }

@@ -1,26 +1,21 @@
-import type { Gain } from '@/types/units';
-
 import { fadeEnds } from '../kit/curves';
 import { filter, highPass } from '../kit/filters';
-import { loudness, powerSteps } from '../kit/loudness';
+import { powerSteps } from '../kit/loudness';
 import { Random } from '../kit/random';
 import {
   durationOf,
   eachChannel,
   fromDb,
   mix,
-  rms,
-  scaleStereo,
   toFrames,
   type Decibels,
   type Mono,
   type Stereo,
 } from '../kit/signal';
 import type { BedRecipe, Recipe, TakesRecipe } from '../recipe';
+import { amplify, gainToTarget } from './gain';
 import { closeLoop, cutLoop, LEAD_IN_SEC } from './loop';
-import { atMeanPace, type SoundAudio } from './perform';
-
-export const TARGET_LUFS: Decibels = -25;
+import type { SoundAudio } from './perform';
 
 const DC_BLOCK_HZ = 16;
 const TAKE_FADE_IN_SEC = 0.002;
@@ -57,22 +52,6 @@ function renderTakes(random: Random, { count, gap, render }: TakesRecipe): Sound
     finishTake(render(random.fork(`take ${index}`), index)),
   );
   return { clips, gap };
-}
-
-function gainToTarget(audio: SoundAudio): Gain {
-  const played = atMeanPace(audio);
-  // A model's own level may lie under the meter's gate, so it is measured near full scale.
-  const lift = 1 / Math.hypot(...played.map(rms));
-  const gain = lift * fromDb(TARGET_LUFS - loudness(scaleStereo(played, lift)));
-  if (!Number.isFinite(gain)) throw new Error('The render is silent, or a sample is not a number.');
-  return gain;
-}
-
-function amplify({ bed, takes }: SoundAudio, bedGain: Gain, takesGain = bedGain): SoundAudio {
-  return {
-    bed: bed && scaleStereo(bed, bedGain),
-    takes: takes && { ...takes, clips: takes.clips.map((clip) => scaleStereo(clip, takesGain)) },
-  };
 }
 
 function balance(audio: SoundAudio, overBedDb: Decibels | undefined): SoundAudio {

@@ -5,41 +5,34 @@ import { format, resolveConfig } from 'prettier';
 
 import type { Category, Clip, SoundFiles } from '@/types/sound';
 
-import { eachChannel, toFrames, type Stereo } from '../kit/signal';
-import type { Recipe } from '../recipe';
-import { atMeanPace, type SoundAudio } from './perform';
+import { asDecoded, type EncodedClip, type EncodedSound } from './encode';
+import { atMeanPace } from './perform';
 import { bandLevels } from './spectrum';
-import { encodeVorbis } from './vorbis';
-
-const OPENING_SEC = 4;
-
-const openingOf = (bed: Stereo): Stereo =>
-  eachChannel(bed, (channel) => channel.subarray(0, toFrames(OPENING_SEC)));
 
 /** Replaces a sound's folder of audio files, and describes what it wrote. */
 export async function writeAudio(
   folder: string,
-  { id, quality }: Recipe,
-  audio: SoundAudio,
+  id: string,
+  sound: EncodedSound,
 ): Promise<SoundFiles> {
   await rm(path.join(folder, id), { recursive: true, force: true });
   await mkdir(path.join(folder, id));
 
-  async function write(name: string, sound: Stereo): Promise<Clip> {
+  async function write(name: string, { file, decoded }: EncodedClip): Promise<Clip> {
     const assetPath = `${id}/${name}.ogg`;
-    await writeFile(path.join(folder, assetPath), await encodeVorbis(sound, quality));
-    return { assetPath, frames: sound[0].length };
+    await writeFile(path.join(folder, assetPath), file);
+    return { assetPath, frames: decoded[0].length };
   }
-  const writeTakes = (clips: Stereo[]): Promise<Clip[]> =>
+  const writeTakes = (clips: EncodedClip[]): Promise<Clip[]> =>
     Promise.all(clips.map((clip, index) => write(`take-${index + 1}`, clip)));
 
-  const { bed, takes } = audio;
+  const { bed, takes } = sound;
   return {
     bed: bed
-      ? { loop: await write('bed', bed), opening: await write('opening', openingOf(bed)) }
+      ? { loop: await write('bed', bed.loop), opening: await write('opening', bed.opening) }
       : null,
     takes: takes ? { clips: await writeTakes(takes.clips), gap: takes.gap } : null,
-    spectrum: bandLevels(atMeanPace(audio)).map((level) => Number(level.toFixed(1))),
+    spectrum: bandLevels(atMeanPace(asDecoded(sound))).map((level) => Number(level.toFixed(1))),
   };
 }
 

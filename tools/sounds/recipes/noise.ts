@@ -20,6 +20,8 @@ function hump(centerHz: Hertz, skirt: Decibels): Spectrum {
 function noise(id: string, loopSec: Seconds, spectrum: Spectrum): Recipe {
   return {
     id,
+    // Keeps the channels apart up to the top octave, where bare noise has nothing to hide behind.
+    quality: 5,
     bed: { seconds: loopSec, render: (random, seconds) => diffuseNoise(random, seconds, spectrum) },
   };
 }

@@ -1,0 +1,127 @@
+import { bandPass, filter, highPass } from '@/tools/sounds/kit/filters';
+import { loudness, mean, powerSteps } from '@/tools/sounds/kit/loudness';
+import {
+  add,
+  eachChannel,
+  rms,
+  scale,
+  toDb,
+  toFrames,
+  type Mono,
+  type Stereo,
+} from '@/tools/sounds/kit/signal';
+import { jumpsAtSeam, turnLoop } from '@/tools/sounds/pipeline/loop';
+import { BAND_CENTERS, bandLevels } from '@/tools/sounds/pipeline/spectrum';
+
+// Each check returns the faults that it finds, a phrase each.
+
+const powerDb = (power: number) => 10 * Math.log10(power);
+const median = (values: number[]) => [...values].sort((a, b) => a - b)[values.length >> 1];
+
+/** A measure that is not a number is a fault too. */
+function atMost(limit: number, value: number, fault: string) {
+  return value <= limit ? [] : [`${fault}: ${value.toFixed(2)}, over ${limit}`];
+}
+
+/** Every run of `size` values. */
+function runs(values: number[], size: number) {
+  return values.slice(size - 1).map((_, i) => values.slice(i, i + size));
+}
+
+function blend(first: Mono, second: Mono, sign: 1 | -1) {
+  const half = scale(first, 0.5);
+  add(half, second, 0, sign / 2);
+  return half;
+}
+
+/** The seam neither clicks nor falls below the quiet moments elsewhere in the bed. */
+export function seamFaults(bed: Stereo) {
+  const dips = [0.02, 0.2, 1].flatMap((seconds) => {
+    const [seam, ...elsewhere] = powerSteps(turnLoop(bed, -seconds / 2), seconds);
+    return atMost(1, powerDb(Math.min(...elsewhere) / seam), `dip of ${seconds} s at the seam, dB`);
+  });
+  return jumpsAtSeam(bed) ? ['jump at the seam', ...dips] : dips;
+}
+
+/** In no audible band does one moment, swell or lull stand out from the rest of the bed. */
+export function landmarkFaults(bed: Stereo) {
+  const stepsPerSec = 20;
+  const mono = blend(...bed, 1);
+  const bands = [200, 700, 2200, 7000].map((hz) => {
+    const band = filter(mono, bandPass(hz, 1));
+    return { hz, steps: powerSteps([band, band], 1 / stepsPerSec) };
+  });
+  const loudest = Math.max(...bands.map(({ steps }) => mean(steps)));
+  return bands
+    .filter(({ steps }) => powerDb(Math.max(...steps) / loudest) > -20)
+    .flatMap(({ hz, steps }) => {
+      const crests = runs(steps, 4 * stepsPerSec).map((run) => Math.max(...run));
+      const levels = runs(steps, 2 * stepsPerSec).map(mean);
+      return [
+        ...atMost(6, powerDb(Math.max(...crests) / median(crests)), `event near ${hz} Hz, dB`),
+        ...atMost(5, powerDb(Math.max(...levels) / median(levels)), `swell near ${hz} Hz, dB`),
+        ...atMost(6, powerDb(median(levels) / Math.min(...levels)), `lull near ${hz} Hz, dB`),
+      ];
+    });
+}
+
+/** The opening has the bed's own samples, up to the codec's last blocks. */
+export function openingFaults(opening: Stereo, bed: Stereo) {
+  return opening.flatMap((channel, side) => {
+    const shared = channel.subarray(0, -toFrames(0.1));
+    return atMost(
+      -60,
+      toDb(rms(blend(shared, bed[side], -1)) / rms(shared)),
+      'opening differs, dB',
+    );
+  });
+}
+
+/** A take starts and ends at zero, give or take the codec's noise, and its tail has died away. */
+export function takeFaults(take: Stereo) {
+  return take.flatMap((channel) => [
+    ...atMost(-46, toDb(Math.abs(channel[0])), 'first sample, dBFS'),
+    ...atMost(-66, toDb(rms(channel.subarray(-toFrames(0.002)))), 'last samples, dBFS'),
+  ]);
+}
+
+/** Every sound lies in one window of 4 LU, and keeps its body on a speaker with no bass. */
+export function loudnessFaults(sound: Stereo) {
+  const full = loudness(sound);
+  const onPhone = loudness(eachChannel(sound, (channel) => filter(channel, highPass(300))));
+  return [
+    ...atMost(2, Math.abs(full + 25), 'away from -25 LUFS, LU'),
+    ...atMost(10, full - onPhone, 'lost on a phone speaker, LU'),
+  ];
+}
+
+/** The channels differ, and do not cancel when summed. */
+export function stereoFaults(sound: Stereo) {
+  const middleOverSide = toDb(rms(blend(...sound, 1)) / rms(blend(...sound, -1)));
+  return [
+    ...atMost(14, middleOverSide, 'narrow: middle over side, dB'),
+    ...atMost(0.5, -middleOverSide, 'cancels in mono: side over middle, dB'),
+    ...atMost(3, Math.abs(toDb(rms(sound[0]) / rms(sound[1]))), 'lopsided, dB'),
+  ];
+}
+
+export function dcFaults(sound: Stereo) {
+  return sound.flatMap((channel) => {
+    let sum = 0;
+    for (let i = 0; i < channel.length; i++) sum += channel[i];
+    return atMost(-70, toDb(Math.abs(sum / channel.length)), 'DC, dBFS');
+  });
+}
+
+/** From 50 Hz to 10 kHz, the power density follows a straight line of this slope. */
+export function slopeFaults(noise: Stereo, dbPerOctave: number) {
+  const errors = bandLevels(noise)
+    .map((level, i) => level - powerDb(BAND_CENTERS[i]) - dbPerOctave * Math.log2(BAND_CENTERS[i]))
+    .filter((_, i) => BAND_CENTERS[i] > 45 && BAND_CENTERS[i] < 11_000);
+  const octaves = errors.map((_, i) => (i - (errors.length - 1) / 2) / 3);
+  const tilt = mean(errors.map((error, i) => error * octaves[i])) / mean(octaves.map((x) => x * x));
+  return [
+    ...atMost(0.3, Math.abs(tilt), 'slope is off, dB an octave'),
+    ...atMost(2, Math.max(...errors) - Math.min(...errors), 'ripple, dB'),
+  ];
+}
