@@ -18,11 +18,14 @@ export type Category = (typeof CATEGORIES)[number];
 /** A section of the Library: a category, or the listener's own audio. */
 export type Kind = Category | 'own';
 
-export const soundRefSchema = z.object({
-  kind: z.enum(['bundled', 'user']),
-  id: z.string().min(1),
-});
+export const soundRefSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('bundled'), id: z.string().min(1) }),
+  z.object({ kind: z.literal('user'), id: z.uuid() }),
+]);
 export type SoundRef = z.infer<typeof soundRefSchema>;
+
+/** A `SoundRef` as text, for use as a key. */
+export type SoundKey = `${SoundRef['kind']}:${string}`;
 
 /** One bundled 48 kHz stereo file. */
 export interface Clip {
@@ -45,4 +48,12 @@ export interface SoundFiles {
   takes: { clips: Clip[]; gap: Gap } | null;
   /** Third-octave levels from 40 Hz to 16 kHz, in dB below the loudest band. */
   spectrum: number[];
+}
+
+/** A bundled sound. Its name and description are texts, under `sounds.<id>`. */
+export interface Sound extends SoundFiles {
+  id: string;
+  category: Category;
+  tier: 'free' | 'premium';
+  isShort: boolean;
 }

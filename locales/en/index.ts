@@ -1,5 +1,17 @@
 import common from './common.json';
+import draft from './draft.json';
+import kinds from './kinds.json';
+import player from './player.json';
+import shell from './shell.json';
+import sounds from './sounds.json';
+import timer from './timer.json';
 
 export const en = {
   common,
+  draft,
+  kinds,
+  player,
+  shell,
+  sounds,
+  timer,
 };

@@ -1,0 +1,42 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Draft } from '@/types/draft';
+
+/** Each sheet, with what it needs to know. */
+export type SheetRequest =
+  { name: 'missingLinks'; draft: Draft } | { name: 'nowPlaying' } | { name: 'unlock' };
+
+export interface StackedSheet {
+  id: number;
+  request: SheetRequest;
+  /** False while it slides away. */
+  isOpen: boolean;
+}
+
+export interface Sheets {
+  stack: StackedSheet[];
+  /** Opens a sheet over the others, unless one of that name is open. */
+  open(request: SheetRequest): void;
+  /** Closes the named sheet, or all of them. */
+  close(name?: SheetRequest['name']): void;
+  forget(id: number): void;
+}
+
+export function createSheetsStore(): StoreApi<Sheets> {
+  let lastId = 0;
+  return createStore<Sheets>((set, get) => ({
+    stack: [],
+    open(request) {
+      const { stack } = get();
+      if (stack.some((sheet) => sheet.isOpen && sheet.request.name === request.name)) return;
+      set({ stack: [...stack, { id: ++lastId, request, isOpen: true }] });
+    },
+    close(name) {
+      const isMeant = (sheet: StackedSheet): boolean => !name || sheet.request.name === name;
+      set({
+        stack: get().stack.map((sheet) => (isMeant(sheet) ? { ...sheet, isOpen: false } : sheet)),
+      });
+    },
+    forget: (id) => set({ stack: get().stack.filter((sheet) => sheet.id !== id) }),
+  }));
+}
