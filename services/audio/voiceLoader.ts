@@ -1,0 +1,49 @@
+import type { AudioOutput } from '@/ports/audioOutput';
+import type { Chance } from '@/ports/chance';
+import { soundKey } from '@/rules/soundKey';
+import type { LayerWithSound } from '@/stores/library';
+import type { Gap } from '@/types/sound';
+
+import { createBundledLoader } from './voices/bundledVoice';
+import type { Voice } from './voices/voice';
+
+function spacingOf({ layer, sound }: LayerWithSound): Gap | null {
+  const isSpaced = layer.mode === 'spaced' && sound.isShort;
+  return isSpaced ? { minSec: layer.spacingMinSec, maxSec: layer.spacingMaxSec } : null;
+}
+
+/** Equal for layers that differ only in volume and place, which need no new voice. */
+export function voiceKey(part: LayerWithSound): string {
+  const { sound } = part;
+  const trim = sound.kind === 'own' && [sound.record.trimStartSec, sound.record.trimEndSec];
+  return JSON.stringify([soundKey(sound.ref), spacingOf(part), trim]);
+}
+
+export interface VoiceLoader {
+  /** Resolves null if the sound cannot be read. Each voice can begin once. */
+  load(part: LayerWithSound): Promise<Voice | null>;
+  /** Begins loading for a tap that may follow. Only the latest is kept: this is the whole cache. */
+  warm(part: LayerWithSound): void;
+}
+
+export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoader {
+  const loadBundled = createBundledLoader(output, chance);
+  let warmed: { key: string; voice: Promise<Voice | null> } | null = null;
+
+  async function load(part: LayerWithSound): Promise<Voice | null> {
+    if (warmed?.key === voiceKey(part)) {
+      const { voice } = warmed;
+      warmed = null;
+      return voice;
+    }
+    if (part.sound.kind === 'own') return null;
+    return loadBundled(part.sound.record, spacingOf(part)).catch(() => null);
+  }
+
+  return {
+    load,
+    warm(part) {
+      warmed = { key: voiceKey(part), voice: load(part) };
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { Samples } from '@/ports/audioGraph';
+import type { AudioOutput } from '@/ports/audioOutput';
+import type { Cancel } from '@/ports/clock';
+import type { Clip } from '@/types/sound';
+
+/** Audio that arrives after its voice has begun. */
+export type Delivery = (onLoaded: (samples: Samples) => void, onFailure: () => void) => Cancel;
+
+/** Decodes one file at a time, which keeps memory's peak low and leaves a core for the next tap. */
+export function createBacklog(output: AudioOutput): (clip: Clip) => Delivery {
+  let queue = Promise.resolve();
+  return (clip) => (onLoaded, onFailure) => {
+    let isWanted = true;
+    queue = queue.then(async () => {
+      try {
+        const samples = isWanted && (await output.decode(clip));
+        if (samples && isWanted) onLoaded(samples);
+      } catch {
+        if (isWanted) onFailure();
+      }
+    });
+    return () => {
+      isWanted = false;
+    };
+  };
+}
+
+export function alreadyLoaded(samples: Samples): Delivery {
+  return (onLoaded) => {
+    onLoaded(samples);
+    return () => undefined;
+  };
+}

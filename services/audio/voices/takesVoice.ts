@@ -1,0 +1,51 @@
+import type { Samples } from '@/ports/audioGraph';
+import { laneCount, planTakes, type TakePool } from '@/rules/takePlan';
+import type { Seconds } from '@/types/units';
+
+import { LEAD_SEC } from '../glide';
+import type { Delivery } from './backlog';
+import type { Voice } from './voice';
+
+interface Takes extends TakePool {
+  deliveries: Delivery[];
+  /** The wait before the first take. */
+  delaySec: Seconds;
+}
+
+/** Carries out a plan of takes, keeping the stage's lanes filled ahead of the audio clock. */
+export function takesVoice(takes: Takes, fraction: () => number): Voice {
+  return (stage, outlet) => {
+    const lanes = Array.from({ length: laneCount(takes.gap) }, () => stage.createLane(outlet.node));
+    const loaded = new Map<number, Samples>();
+    const plan = planTakes(takes, fraction);
+    let cue = plan.next().value;
+    let origin = stage.graph.currentTime + takes.delaySec;
+
+    function advance(): void {
+      const now = stage.graph.currentTime;
+      while (origin + cue.at < now + stage.lookaheadSec) {
+        const samples = loaded.get(cue.take);
+        if (!samples) return;
+        // A take that is late delays the whole plan, so that none is cut or crowded.
+        origin = Math.max(origin, now + LEAD_SEC - cue.at);
+        lanes[cue.lane].add(samples, origin + cue.at);
+        cue = plan.next().value;
+      }
+    }
+
+    const cancels = takes.deliveries.map((deliver, take) =>
+      deliver((samples) => {
+        loaded.set(take, samples);
+        advance();
+      }, outlet.onFailure),
+    );
+
+    return {
+      advance,
+      dispose() {
+        for (const cancel of cancels) cancel();
+        for (const lane of lanes) lane.dispose();
+      },
+    };
+  };
+}

@@ -1,0 +1,37 @@
+import type { AudioOutput } from '@/ports/audioOutput';
+
+import { createSpeaker } from './audio/speaker';
+import type { Core } from './core';
+import { createFavorites, type Favorites } from './library/favorites';
+import { createDraftEditor, type DraftEditor } from './mixer/draftEditor';
+import { createSavedMixes, type SavedMixes } from './mixer/savedMixes';
+import { createPlayback, type Playback } from './playback/playback';
+import { answerSystemEvents } from './playback/systemEvents';
+import { createTapGate, type TapGate } from './tap/gate';
+import { createSleepTimer, type SleepTimerControl } from './timer/sleepTimer';
+
+export interface Services {
+  draft: DraftEditor;
+  favorites: Favorites;
+  gate: TapGate;
+  mixes: SavedMixes;
+  playback: Playback;
+  sleepTimer: SleepTimerControl;
+}
+
+export function createServices(core: Core, audioOutput: AudioOutput): Services {
+  const gate = createTapGate(core.clock);
+  const speaker = createSpeaker(core, audioOutput, gate);
+  const draft = createDraftEditor(core);
+  const playback = createPlayback(core, speaker, draft);
+  answerSystemEvents(core, gate, speaker, playback);
+
+  return {
+    draft,
+    favorites: createFavorites(core),
+    gate,
+    mixes: createSavedMixes(core),
+    playback,
+    sleepTimer: createSleepTimer(core, speaker, playback),
+  };
+}
