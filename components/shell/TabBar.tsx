@@ -1,0 +1,57 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { space, themedStyles, usePalette } from '@/theme';
+
+const TABS = [
+  { name: 'index', icon: 'view-grid' },
+  { name: 'mixer', icon: 'tune-vertical' },
+  { name: 'mixes', icon: 'layers-triple' },
+  { name: 'reminders', icon: 'bell' },
+  { name: 'settings', icon: 'cog' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
+        const isSelected = state.routes[state.index].name === name;
+        const tone = isSelected ? 'accent' : 'quiet';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-label={t(`shell.tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={24} color={palette[tone]} />
+            <AppText variant="tab" tone={tone}>
+              {t(`shell.tabs.${name}`)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: palette.ground,
+    borderTopWidth: 1,
+    borderColor: palette.edge,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: space.x1, paddingVertical: space.x3 },
+}));

@@ -1,0 +1,20 @@
+import type { Adapters } from '@/ports/adapters';
+
+import { createAudioOutput } from './audio/audioOutput';
+import { systemChance } from './chance';
+import { systemClock } from './clock';
+import { createDevice } from './device';
+import { createAudioSession } from './session/audioSession';
+import { deviceStorage } from './storage';
+
+/** The adapters that both entry points hand in. */
+export function createDeviceAdapters(): Omit<Adapters, 'analytics' | 'billing'> {
+  return {
+    audioOutput: createAudioOutput(),
+    audioSession: createAudioSession(),
+    chance: systemChance,
+    clock: systemClock,
+    device: createDevice(),
+    storage: deviceStorage,
+  };
+}

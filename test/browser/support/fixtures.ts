@@ -1,0 +1,63 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+import { wrap } from '@/stores/archive/envelope';
+import { serveFolder } from '@/tools/serveFolder';
+
+import { outputOf } from './output';
+
+export { expect };
+
+/** Every test runs with outside addresses blocked, and fails on a request to one or a console error. */
+export const test = base.extend({
+  site: [
+    async ({ browserName: _browser }, provide) => {
+      const site = await serveFolder(path.join(__dirname, '../../../dev/dist'));
+      await provide(site);
+      site.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ site }, provide) => provide(site.url),
+
+  /** Console errors that a test provokes on purpose. */
+  expectedErrors: [/$^/, { option: true }],
+
+  async context({ context, expectedErrors }, provide) {
+    const faults = [];
+    await context.addInitScript({ path: path.join(__dirname, 'listenIn.js') });
+    await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/])/, (route) => {
+      faults.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    });
+    context.on('weberror', (event) => faults.push(String(event.error().stack)));
+    context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    await provide(context);
+    expect(faults.filter((fault) => !expectedErrors.test(fault))).toEqual([]);
+  },
+
+  output: ({ page }, provide) => provide(outputOf(page)),
+});
+
+/** Opens the app. `records` are put in its storage first, by path: `{ 'mixes/<id>': mix }`. */
+export async function openApp(page, records = {}, route = '/') {
+  const entries = Object.entries(records).map(([key, record]) => [`tinroof/${key}`, wrap(record)]);
+  await page.addInitScript((stored) => {
+    if (sessionStorage.isSeeded) return;
+    sessionStorage.isSeeded = true;
+    for (const [key, text] of stored) localStorage.setItem(key, text);
+  }, entries);
+  await page.goto(route);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+}
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+export const sheet = (page, name) => page.getByRole('dialog', { name });
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+}
