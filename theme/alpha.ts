@@ -6,7 +6,7 @@ export function withAlpha(color: string, opacity: number): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
-/** The faint fill behind something drawn in `color`: a badge, a notice, a chosen chip. */
+/** The faint fill behind something drawn in `color`: a badge, a chosen chip. */
 export function wash(color: string): string {
   return withAlpha(color, WASH_OPACITY);
 }

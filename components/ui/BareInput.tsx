@@ -6,8 +6,12 @@ import { usePalette } from '@/theme';
 
 import { SheetSlotContext } from './SheetSlot';
 
+export interface BareInputProps extends TextInputProps {
+  ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
+}
+
 /** A text input with no frame. Inside a sheet, it lifts the sheet above the keyboard. */
-export function BareInput(props: TextInputProps): ReactElement {
+export function BareInput(props: BareInputProps): ReactElement {
   const { quiet, accent, scheme } = usePalette();
   const Input = useContext(SheetSlotContext) ? BottomSheetTextInput : TextInput;
   return (

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius, space, themedStyles, usePalette, wash, type IconName } from '@/theme';
+import {
+  glassSurface,
+  radius,
+  space,
+  themedStyles,
+  usePalette,
+  wash,
+  type IconName,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -45,6 +53,7 @@ export function Chip({
 const useStyles = themedStyles((palette) => ({
   target: { paddingVertical: 3, borderRadius: radius.small, outlineOffset: 0 },
   chip: {
+    ...glassSurface(palette),
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,8 +61,5 @@ const useStyles = themedStyles((palette) => ({
     gap: 6,
     paddingHorizontal: space.x3,
     borderRadius: radius.small,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    backgroundColor: palette.glass,
   },
 }));

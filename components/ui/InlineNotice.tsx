@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, space, usePalette, wash, type IconName } from '@/theme';
+import { radius, space, usePalette, type IconName } from '@/theme';
 
 import { AppText } from './AppText';
+import { GlassPanel } from './GlassPanel';
 import { Icon } from './Icon';
 import { PillButton } from './PillButton';
 import type { Action } from './Tappable';
@@ -36,7 +37,7 @@ export function InlineNotice({
   useAnnouncement(isUrgent ? message : null);
 
   return (
-    <View style={[styles.notice, { backgroundColor: wash(color) }, style]}>
+    <GlassPanel style={[styles.notice, isUrgent && { borderColor: color }, style]}>
       <Icon name={icon ?? LEVELS[level].icon} size={20} color={color} />
       <View style={styles.body}>
         <AppText role={isUrgent ? 'alert' : undefined} variant="detail">
@@ -44,7 +45,7 @@ export function InlineNotice({
         </AppText>
         {action && <PillButton compact variant="glass" {...action} style={styles.action} />}
       </View>
-    </View>
+    </GlassPanel>
   );
 }
 
@@ -52,7 +53,6 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: space.x3,
-    paddingHorizontal: space.x4,
     paddingVertical: space.x3,
     borderRadius: radius.small,
   },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space } from '@/theme';
 
@@ -8,9 +8,10 @@ import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import type { PressHandler } from './Tappable';
 
-/** The title is large already, and the header does not scroll away. */
+/** The header does not scroll away, so large text may not make it take the screen. */
 const TITLE_SCALE_LIMIT = 1.4;
-const LONG_TITLE_LENGTH = 18;
+/** With less of the window's width than this for each character, the title is set smaller. */
+const POINTS_PER_CHARACTER = 27;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -28,7 +29,8 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const variant = title.length > LONG_TITLE_LENGTH ? 'section' : 'title';
+  const { width, fontScale } = useWindowDimensions();
+  const variant = title.length * POINTS_PER_CHARACTER * fontScale > width ? 'section' : 'title';
 
   return (
     <View style={styles.header}>
@@ -38,7 +40,7 @@ export function ScreenHeader({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" tone="quiet">
+          <AppText variant="detail" tone="quiet" maxFontSizeMultiplier={TITLE_SCALE_LIMIT}>
             {subtitle}
           </AppText>
         ) : null}

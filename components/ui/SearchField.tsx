@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
@@ -20,10 +20,18 @@ export function SearchField({ label, style, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { quiet } = usePalette();
+  const [box, setBox] = useState<{ focus: () => void } | null>();
+
+  // The button goes with the text, and would take the focus along.
+  function clear(): void {
+    input.onChangeText('');
+    box?.focus();
+  }
 
   return (
     <View style={[styles.field, style]}>
       <BareInput
+        ref={setBox}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -43,7 +51,7 @@ export function SearchField({ label, style, ...input }: Props): ReactElement {
           iconSize={20}
           color={quiet}
           label={t('common.clearSearch')}
-          onPress={() => input.onChangeText('')}
+          onPress={clear}
           style={styles.clear}
         />
       )}

@@ -7,12 +7,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationMs, radius, size, space, themedStyles } from '@/theme';
 
+import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetSlot } from './SheetSlot';
 import { useDialog } from './useDialog';
 
@@ -41,7 +42,6 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
   const panel = useRef<SlidingPanel>(null);
   const snapPoints = useMemo(() => [isFull ? '100%' : height], [isFull, height]);
   const index = useSharedValue(CLOSED_INDEX);
-  const fade = useAnimatedStyle(() => ({ opacity: index.get() - CLOSED_INDEX }));
 
   const finishClosing = useEffectEvent(onClosed);
   useEffect(() => {
@@ -63,10 +63,8 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
       onAccessibilityEscape={() => dismiss()}
       style={[StyleSheet.absoluteFill, styles.dialog, !isOpen && styles.leaving]}
     >
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, fade]}>
-        <Pressable tabIndex={-1} onPress={() => dismiss()} style={styles.outside} />
-      </Animated.View>
-      <View style={[styles.lane, !isFull && styles.phoneWide]}>
+      <SheetBackdrop index={index} onDismiss={dismiss} />
+      <View style={[styles.lane, isOpen && styles.seeThrough, !isFull && styles.phoneWide]}>
         <SlidingPanel
           ref={panel}
           snapPoints={snapPoints}
@@ -96,10 +94,10 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
 
 const useStyles = themedStyles((palette) => ({
   dialog: { outlineStyle: 'solid', outlineWidth: 0 },
-  leaving: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: palette.scrim },
-  outside: { flex: 1, cursor: 'auto' },
-  lane: { flex: 1, width: '100%', alignSelf: 'center', pointerEvents: 'box-none' },
+  // The second half of a double tap must reach neither the sheet nor a sound behind it.
+  leaving: { pointerEvents: 'box-only' },
+  lane: { flex: 1, width: '100%', alignSelf: 'center' },
+  seeThrough: { pointerEvents: 'box-none' },
   phoneWide: { maxWidth: size.sheetWidth },
   surface: { flex: 1, overflow: 'hidden', backgroundColor: palette.sheet },
   rounded: { borderTopLeftRadius: radius.large, borderTopRightRadius: radius.large },

@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { size, themedStyles } from '@/theme';
 
 import { onKeys } from './keys';
+import { useTapOnly } from './useTapOnly';
 
 /** Every control passes its event on, since playback takes that as proof of a tap. */
 export type PressHandler = (event: GestureResponderEvent) => void;
@@ -40,6 +41,7 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactElement {
   const styles = useStyles();
+  const tap = useTapOnly(onPress);
   const isStill = useReducedMotion();
   // A browser presses only real buttons with the space bar.
   const needsSpaceKey = role !== 'button' && !disabled;
@@ -50,7 +52,7 @@ export function Tappable({
       {...rest}
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      {...tap}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -8,6 +8,7 @@ export const THUMB = 22;
 /** A finger that goes this far sideways drags the thumb; this far up or down, it scrolls. */
 const DRAG_SLOP = 4;
 const SCROLL_SLOP = 8;
+const SLOW_TAP_MS = 5000;
 
 interface Scale {
   min: number;
@@ -80,6 +81,7 @@ export function useSliderDrag({
   const tap = Gesture.Tap()
     .enabled(!disabled)
     .maxDistance(SCROLL_SLOP)
+    .maxDuration(SLOW_TAP_MS)
     .onStart((event) => {
       follow(event);
       commit();
