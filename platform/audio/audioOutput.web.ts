@@ -1,11 +1,8 @@
-import { type AudioOutput, BEAT_SEC } from '@/ports/audioOutput';
-import { SAMPLE_RATE, type Seconds } from '@/types/units';
+import type { AudioOutput } from '@/ports/audioOutput';
+import { SAMPLE_RATE } from '@/types/units';
 
 import { bundledAsset } from './bundledAsset';
-import { webSources } from './webSources';
-
-/** A hidden tab that has been silent for a while runs its timers only once a minute. */
-const LOOKAHEAD_SEC: Seconds = 70;
+import { openWebStage } from './webStage';
 
 export function createAudioOutput(): AudioOutput {
   // An offline context decodes at our rate, and has no way to the speaker.
@@ -17,23 +14,6 @@ export function createAudioOutput(): AudioOutput {
       decoder ??= new OfflineAudioContext(2, 1, SAMPLE_RATE);
       return decoder.decodeAudioData(await response.arrayBuffer());
     },
-
-    open({ onBeat, onLost }) {
-      const context = new AudioContext({ sampleRate: SAMPLE_RATE });
-      const beat = setInterval(onBeat, BEAT_SEC * 1000);
-      context.onstatechange = () => {
-        if (context.state !== 'running') onLost();
-      };
-      return {
-        ...webSources(context),
-        graph: context,
-        lookaheadSec: LOOKAHEAD_SEC,
-        async close() {
-          clearInterval(beat);
-          context.onstatechange = null;
-          if (context.state !== 'closed') await context.close();
-        },
-      };
-    },
+    open: openWebStage,
   };
 }

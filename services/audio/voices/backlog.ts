@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { Samples } from '@/ports/audioGraph';
 import type { AudioOutput } from '@/ports/audioOutput';
 import type { Cancel } from '@/ports/clock';
@@ -8,10 +10,10 @@ export type Delivery = (onLoaded: (samples: Samples) => void, onFailure: () => v
 
 /** Decodes one file at a time, which keeps memory's peak low and leaves a core for the next tap. */
 export function createBacklog(output: AudioOutput): (clip: Clip) => Delivery {
-  let queue = Promise.resolve();
+  const inTurn = pLimit(1);
   return (clip) => (onLoaded, onFailure) => {
     let isWanted = true;
-    queue = queue.then(async () => {
+    void inTurn(async () => {
       try {
         const samples = isWanted && (await output.decode(clip));
         if (samples && isWanted) onLoaded(samples);

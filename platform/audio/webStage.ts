@@ -1,0 +1,26 @@
+import { BEAT_SEC, type Stage, type StageListener } from '@/ports/audioOutput';
+import { SAMPLE_RATE, type Seconds } from '@/types/units';
+
+import { webSources } from './webSources';
+
+/** A hidden tab that has been silent for a while runs its timers only once a minute. */
+const LOOKAHEAD_SEC: Seconds = 70;
+
+export function openWebStage({ onBeat, onLost }: StageListener): Stage {
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  const beat = setInterval(onBeat, BEAT_SEC * 1000);
+  context.onstatechange = () => {
+    if (context.state !== 'running') onLost();
+  };
+
+  return {
+    ...webSources(context),
+    graph: context,
+    lookaheadSec: LOOKAHEAD_SEC,
+    async close() {
+      clearInterval(beat);
+      context.onstatechange = null;
+      if (context.state !== 'closed') await context.close();
+    },
+  };
+}
