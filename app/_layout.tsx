@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
-import { Notices } from '@/components/shell/Notices';
 import { SheetHost } from '@/components/shell/SheetHost';
 import { usePalette } from '@/theme';
 
@@ -15,7 +14,6 @@ export default function AppLayout(): ReactElement {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
       <SheetHost />
-      <Notices />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, type AppStateStatus, Linking, Platform } from 'react-native';
 
@@ -18,10 +19,22 @@ function onAppState(wanted: AppStateStatus, listener: () => void): Unsubscribe {
 export function createDevice(): Device {
   // Left to its default, the library asks an outside server every minute.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  let screenHolds = 0;
 
   return {
     onForeground: (listener) => onAppState('active', listener),
     onBackground: (listener) => onAppState('background', listener),
+    isInForeground: () => AppState.currentState !== 'background',
+    keepScreenOn() {
+      const tag = `tinroof-${++screenHolds}`;
+      const held = activateKeepAwakeAsync(tag);
+      // A browser may refuse, to save its battery. The screen then locks as it usually does.
+      const isHeld = held.then(
+        () => true,
+        () => false,
+      );
+      return () => void isHeld.then((wasHeld) => (wasHeld ? deactivateKeepAwake(tag) : undefined));
+    },
     isOnline: async () => (await NetInfo.refresh()).isConnected !== false,
     region() {
       const [{ languageTag }] = getLocales();

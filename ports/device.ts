@@ -12,6 +12,9 @@ export interface Region {
 export interface Device {
   onForeground(listener: () => void): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;
+  isInForeground(): boolean;
+  /** Keeps the screen from locking, until the function that it returns is called. */
+  keepScreenOn(): () => void;
   isOnline(): Promise<boolean>;
   region(): Region;
   vibrate(feel: 'tick' | 'bump'): void;

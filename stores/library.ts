@@ -23,6 +23,8 @@ export type LibrarySound = {
   availability: 'ready' | 'locked' | 'downloadable' | 'downloading' | 'missing';
 } & ({ kind: Category; record: CatalogueSound } | { kind: 'own'; record: UserSound });
 
+export type BundledSound = Extract<LibrarySound, { kind: Category }>;
+
 export type Library = ReadonlyMap<SoundKey, LibrarySound>;
 
 const ORIGIN_ICONS: Record<UserSound['origin'], IconName> = {

@@ -2,9 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Draft } from '@/types/draft';
 
+import type { BundledSound } from './library';
+
 /** Each sheet, with what it needs to know. */
 export type SheetRequest =
-  { name: 'missingLinks'; draft: Draft } | { name: 'nowPlaying' } | { name: 'unlock' };
+  | { name: 'missingLinks'; draft: Draft }
+  | { name: 'night' }
+  | { name: 'nowPlaying' }
+  | { name: 'sleepTimer' }
+  | { name: 'sound'; sound: BundledSound }
+  | { name: 'unlock' };
 
 export interface StackedSheet {
   id: number;
@@ -20,6 +27,10 @@ export interface Sheets {
   /** Closes the named sheet, or all of them. */
   close(name?: SheetRequest['name']): void;
   forget(id: number): void;
+}
+
+export function topSheet({ stack }: Sheets): StackedSheet | undefined {
+  return stack.findLast((sheet) => sheet.isOpen);
 }
 
 export function createSheetsStore(): StoreApi<Sheets> {

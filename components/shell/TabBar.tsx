@@ -1,12 +1,13 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
-import { space, themedStyles, usePalette } from '@/theme';
+import { clamp } from '@/rules/numbers';
+import { radius, space, themedStyles, usePalette } from '@/theme';
 
 const TABS = [
   { name: 'index', icon: 'view-grid' },
@@ -16,10 +17,17 @@ const TABS = [
   { name: 'settings', icon: 'cog' },
 ] as const;
 
+export const TAB_BAR_HEIGHT = 64;
+
+/** The width at which the longest label fills its tab. Five abreast, labels cannot outgrow that. */
+const SNUG_WIDTH = 340;
+const LABEL_SCALE_LIMIT = 1.6;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const room = useWindowDimensions().width / SNUG_WIDTH;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -36,7 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <Icon name={icon} size={24} color={palette[tone]} />
-            <AppText variant="tab" tone={tone}>
+            <AppText
+              variant="tab"
+              tone={tone}
+              maxFontSizeMultiplier={clamp(room, 1, LABEL_SCALE_LIMIT)}
+              style={room < 1 && styles.tight}
+            >
               {t(`shell.tabs.${name}`)}
             </AppText>
           </Tappable>
@@ -49,9 +62,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = themedStyles((palette) => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     backgroundColor: palette.ground,
     borderTopWidth: 1,
     borderColor: palette.edge,
   },
-  tab: { flex: 1, alignItems: 'center', gap: space.x1, paddingVertical: space.x3 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.x1,
+    height: TAB_BAR_HEIGHT,
+    maxWidth: 120,
+    borderRadius: radius.small,
+    outlineOffset: -4,
+  },
+  tight: { letterSpacing: 0 },
 }));

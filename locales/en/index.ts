@@ -1,6 +1,7 @@
 import common from './common.json';
 import draft from './draft.json';
 import kinds from './kinds.json';
+import library from './library.json';
 import player from './player.json';
 import shell from './shell.json';
 import sounds from './sounds.json';
@@ -10,6 +11,7 @@ export const en = {
   common,
   draft,
   kinds,
+  library,
   player,
   shell,
   sounds,

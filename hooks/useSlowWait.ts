@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+import { useApp } from './useApp';
+
+const NOTICED_MS = 300;
+
+/** Whether a wait has gone on long enough to show. A spinner for a shorter one would only flash. */
+export function useSlowWait(isWaiting: boolean): boolean {
+  const { clock } = useApp();
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const cancel = clock.after(NOTICED_MS, () => setIsSlow(true));
+    return () => {
+      cancel();
+      setIsSlow(false);
+    };
+  }, [clock, isWaiting]);
+
+  return isWaiting && isSlow;
+}
