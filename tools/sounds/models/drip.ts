@@ -19,13 +19,13 @@ export interface Drip {
 const SLAP_HZ = [450, 1100, 2400, 4800, 9000];
 const SLAP_CYCLES: Range = [3, 7];
 /** How long a crater that traps a 1 mm bubble stays open. */
-const CRATER_SEC: Range = [0.012, 0.024];
-const RISE: Range = [0.1, 0.35];
+const CRATER_SEC: Range = [0.007, 0.018];
+const RISE: Range = [0.03, 0.18];
 /** So near the surface, a bubble loses little as sound and rings on. */
 const DAMPING: Range = [0.6, 1];
-const SPRAY_COUNT: Range = [2, 7];
+const SPRAY_COUNT: Range = [6, 20];
 const SPRAY_MM: Range = [0.3, 1.2];
-const SPRAY_FLIGHT_SEC = 0.035;
+const SPRAY_FLIGHT_SEC = 0.05;
 const REBOUND_CHANCE = 0.3;
 const REBOUND_SEC: Range = [0.09, 0.2];
 const REBOUND_SIZE: Range = [0.4, 0.75];
