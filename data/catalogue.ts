@@ -87,3 +87,5 @@ export const CATALOGUE: CatalogueSound[] = CATEGORIES.flatMap((category) =>
     ...SOUND_FILES[entry.id],
   })),
 );
+
+export const PREMIUM_SOUNDS = CATALOGUE.filter((sound) => sound.tier === 'premium');

@@ -9,6 +9,7 @@ import { createPlayback, type Playback } from './playback/playback';
 import { answerSystemEvents } from './playback/systemEvents';
 import { createTapGate, type TapGate } from './tap/gate';
 import { createSleepTimer, type SleepTimerControl } from './timer/sleepTimer';
+import { createUnlock, type Unlock } from './unlock/unlock';
 
 export interface Services {
   draft: DraftEditor;
@@ -17,6 +18,7 @@ export interface Services {
   mixes: SavedMixes;
   playback: Playback;
   sleepTimer: SleepTimerControl;
+  unlock: Unlock;
 }
 
 export function createServices(core: Core, audioOutput: AudioOutput): Services {
@@ -33,5 +35,6 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
     mixes: createSavedMixes(core),
     playback,
     sleepTimer: createSleepTimer(core, speaker, playback),
+    unlock: createUnlock(core),
   };
 }

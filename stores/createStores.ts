@@ -11,6 +11,7 @@ import type { SleepTimer, TimerChoice } from '@/types/sleepTimer';
 import { type UserSound, userSoundSchema } from '@/types/userSound';
 
 import type { Archive, Collection } from './archive/archive';
+import { type Checkout, createCheckoutStore } from './checkout';
 import { createDraftsStore, type Drafts } from './drafts';
 import { createEntitlementStore } from './entitlement';
 import { createLibraryStore, type Library } from './library';
@@ -19,8 +20,10 @@ import { createMasterStore, createPlaybackStore } from './playback';
 import { createSettingsStore } from './settings';
 import { createSheetsStore, type Sheets } from './sheets';
 import { createSleepTimerStore, createTimerChoiceStore } from './sleepTimer';
+import { createSyncProgressStore, type SyncProgress } from './sync';
 
 export interface Stores {
+  checkout: StoreApi<Checkout>;
   drafts: StoreApi<Drafts>;
   entitlement: StoreApi<Entitlement>;
   /** By `SoundKey`. */
@@ -33,6 +36,7 @@ export interface Stores {
   settings: StoreApi<Settings>;
   sheets: StoreApi<Sheets>;
   sleepTimer: StoreApi<SleepTimer>;
+  syncProgress: StoreApi<SyncProgress>;
   timerChoice: StoreApi<TimerChoice>;
   userSounds: Collection<UserSound>;
 }
@@ -41,6 +45,7 @@ export function createStores(archive: Archive, t: TFunction): Stores {
   const entitlement = createEntitlementStore(archive);
   const userSounds = archive.collection('userSounds', userSoundSchema);
   return {
+    checkout: createCheckoutStore(),
     drafts: createDraftsStore(archive),
     entitlement,
     favorites: archive.collection('favorites', favoriteSchema),
@@ -52,6 +57,7 @@ export function createStores(archive: Archive, t: TFunction): Stores {
     settings: createSettingsStore(archive),
     sheets: createSheetsStore(),
     sleepTimer: createSleepTimerStore(),
+    syncProgress: createSyncProgressStore(),
     timerChoice: createTimerChoiceStore(archive),
     userSounds,
   };

@@ -22,6 +22,7 @@ export interface StackedSheet {
 
 export interface Sheets {
   stack: StackedSheet[];
+  isOpen(name: SheetRequest['name']): boolean;
   /** Opens a sheet over the others, unless one of that name is open. */
   open(request: SheetRequest): void;
   /** Closes the named sheet, or all of them. */
@@ -37,9 +38,10 @@ export function createSheetsStore(): StoreApi<Sheets> {
   let lastId = 0;
   return createStore<Sheets>((set, get) => ({
     stack: [],
+    isOpen: (name) => get().stack.some((sheet) => sheet.isOpen && sheet.request.name === name),
     open(request) {
-      const { stack } = get();
-      if (stack.some((sheet) => sheet.isOpen && sheet.request.name === request.name)) return;
+      const { stack, isOpen } = get();
+      if (isOpen(request.name)) return;
       set({ stack: [...stack, { id: ++lastId, request, isOpen: true }] });
     },
     close(name) {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { SheetSlotContext } from '@/components/ui/SheetSlot';
+import { UnlockSheet } from '@/components/unlock/UnlockSheet';
 import { useApp } from '@/hooks/useApp';
 import type { SheetRequest } from '@/stores/sheets';
 
@@ -12,7 +13,7 @@ function sheetFor(request: SheetRequest): ReactNode {
     case 'nowPlaying':
       return null;
     case 'unlock':
-      return null;
+      return <UnlockSheet />;
   }
 }
 

@@ -6,6 +6,7 @@ import player from './player.json';
 import shell from './shell.json';
 import sounds from './sounds.json';
 import timer from './timer.json';
+import unlock from './unlock.json';
 
 export const en = {
   common,
@@ -16,4 +17,5 @@ export const en = {
   shell,
   sounds,
   timer,
+  unlock,
 };

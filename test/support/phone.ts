@@ -1,4 +1,6 @@
 import { createApp } from '@/boot/createApp';
+import { createLocalAnalytics } from '@/dev/localAnalytics';
+import { createLocalBilling } from '@/dev/localBilling';
 import { createI18n } from '@/i18n';
 import { BEAT_SEC } from '@/ports/audioOutput';
 import { Tap } from '@/services/tap/Tap';
@@ -19,8 +21,10 @@ const { t } = createI18n();
  */
 export function createPhone(overrides = {}) {
   const adapters = {
+    analytics: createLocalAnalytics(),
     audioOutput: createTestOutput(),
     audioSession: createTestSession(),
+    billing: createLocalBilling(createTestStorage()),
     chance: createTestChance(),
     clock: createTestClock(),
     device: createTestDevice(),

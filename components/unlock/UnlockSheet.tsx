@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { CATEGORIES } from '@/types/sound';
+
+import { CheckoutButtons } from './CheckoutButtons';
+import { PremiumKind } from './PremiumKind';
+import { UnlockBanner } from './UnlockBanner';
+
+export function UnlockSheet(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('unlock.title')} subtitle={t('unlock.terms')} footer={<CheckoutButtons />}>
+      <UnlockBanner />
+      {CATEGORIES.map((category) => (
+        <PremiumKind key={category} category={category} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+
+import { live } from '@/rules/stamps';
+import type { Mix } from '@/types/mix';
+
+import { useApp } from './useApp';
+
+export function useIsSyncOn(): boolean {
+  return useStore(useApp().stores.settings, (settings) => settings.syncEnabled);
+}
+
+/** Whether the cloud holds this mix as it now is. If not, it shows as device-only. */
+export function useIsSynced({ id, updatedAt }: Mix): boolean {
+  const { syncProgress } = useApp().stores;
+  return useStore(syncProgress, (sync) => live(sync.mixesInCloud[id])?.updatedAt === updatedAt);
+}

@@ -1,0 +1,15 @@
+import type { MixLayer } from '@/types/mix';
+import type { SoundRef } from '@/types/sound';
+import type { UserSound } from '@/types/userSound';
+
+type UserSounds = Partial<Record<string, UserSound>>;
+
+/** Whether another device can have this sound too: it is bundled, or comes from a link. */
+export function canTravel({ kind, id }: SoundRef, userSounds: UserSounds): boolean {
+  return kind === 'bundled' || userSounds[id]?.origin === 'link';
+}
+
+/** A mix with a recording or an import in it stays on its device. */
+export function isSyncEligible(layers: MixLayer[], userSounds: UserSounds): boolean {
+  return layers.every((layer) => canTravel(layer.soundRef, userSounds));
+}
