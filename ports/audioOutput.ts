@@ -23,6 +23,9 @@ export interface Stage {
   lookaheadSec: Seconds;
   loop(samples: Samples, to: GraphNode, at: Seconds, offset: Seconds): Source;
   createLane(to: GraphNode): Lane;
+}
+
+export interface OpenStage extends Stage {
   close(): Promise<void>;
 }
 
@@ -36,5 +39,5 @@ export interface StageListener {
 export interface AudioOutput {
   /** Needs no open stage, and makes no sound. */
   decode(file: AudioFile): Promise<Samples>;
-  open(listener: StageListener): Stage;
+  open(listener: StageListener): OpenStage;
 }

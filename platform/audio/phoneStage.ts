@@ -5,7 +5,7 @@ import {
   type AudioNode,
 } from 'react-native-audio-api';
 
-import { BEAT_SEC, type Stage, type StageListener } from '@/ports/audioOutput';
+import { BEAT_SEC, type OpenStage, type StageListener } from '@/ports/audioOutput';
 import { SAMPLE_RATE, type Seconds } from '@/types/units';
 
 import { queueLanes } from './queueLane';
@@ -15,7 +15,7 @@ const LOOKAHEAD_SEC: Seconds = 5;
 /** The library truncates times to frames, so a time that is exactly on one can lose it. */
 const HALF_FRAME: Seconds = 0.5 / SAMPLE_RATE;
 
-export function openPhoneStage({ onBeat, onLost }: StageListener): Stage {
+export function openPhoneStage({ onBeat, onLost }: StageListener): OpenStage {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
 
   function startLoop(

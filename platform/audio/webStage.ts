@@ -1,4 +1,4 @@
-import { BEAT_SEC, type Stage, type StageListener } from '@/ports/audioOutput';
+import { BEAT_SEC, type OpenStage, type StageListener } from '@/ports/audioOutput';
 import { SAMPLE_RATE, type Seconds } from '@/types/units';
 
 import { webSources } from './webSources';
@@ -6,7 +6,7 @@ import { webSources } from './webSources';
 /** A hidden tab that has been silent for a while runs its timers only once a minute. */
 const LOOKAHEAD_SEC: Seconds = 70;
 
-export function openWebStage({ onBeat, onLost }: StageListener): Stage {
+export function openWebStage({ onBeat, onLost }: StageListener): OpenStage {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   const beat = setInterval(onBeat, BEAT_SEC * 1000);
   context.onstatechange = () => {

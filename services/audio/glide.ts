@@ -1,8 +1,7 @@
 import type { AudioGraph, Param } from '@/ports/audioGraph';
 import type { Seconds } from '@/types/units';
 
-/** The audio thread runs ahead of `currentTime`, and would meet anything sooner than this late. */
-export const LEAD_SEC: Seconds = 0.012;
+import { soonest } from './soonest';
 
 const GLIDE_SEC: Seconds = 0.04;
 
@@ -19,9 +18,9 @@ export function createGlide(graph: AudioGraph, param: Param, initial: number): G
 
   return (value, duration = GLIDE_SEC) => {
     if (value === last.value) return last.end;
-    const soonest = graph.currentTime + LEAD_SEC;
-    const isWaiting = soonest <= last.start;
-    const start = isWaiting ? last.start : Math.max(soonest, last.end);
+    const from = soonest(graph);
+    const isWaiting = from <= last.start;
+    const start = isWaiting ? last.start : Math.max(from, last.end);
 
     if (isWaiting) param.cancelScheduledValues(last.end);
     else if (start > last.end) param.setValueAtTime(last.value, start);

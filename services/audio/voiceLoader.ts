@@ -27,7 +27,7 @@ export interface VoiceLoader {
 }
 
 export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoader {
-  const loadBundled = createBundledLoader(output, chance);
+  const loadBundled = createBundledLoader(output.decode, chance.fraction);
   let warmed: { key: string; voice: Promise<Voice | null> } | null = null;
 
   async function load(part: LayerWithSound): Promise<Voice | null> {

@@ -2,7 +2,7 @@ import type { Samples } from '@/ports/audioGraph';
 import type { Source, Stage } from '@/ports/audioOutput';
 import { type Gain, SAMPLE_RATE, type Seconds } from '@/types/units';
 
-import { LEAD_SEC } from '../glide';
+import { soonest } from '../soonest';
 import type { Delivery } from './backlog';
 import type { Outlet, Voice } from './voice';
 
@@ -36,12 +36,6 @@ function startLoop(
   };
 }
 
-/** A source that starts between two frames is interpolated, and loses treble all night. */
-function onFrame(time: Seconds): Seconds {
-  const step = 375 / SAMPLE_RATE; // 1/128 s: a whole number of frames that a float holds exactly.
-  return Math.ceil(time / step) * step;
-}
-
 /** Plays a bed's opening at once, then crosses to the same place in the whole bed. */
 export function bedVoice(opening: Samples, bed: Delivery): Voice {
   // Taken out when the voice begins, so that the opening is freed after the handover.
@@ -49,14 +43,14 @@ export function bedVoice(opening: Samples, bed: Delivery): Voice {
   const openingSec = opening.length / SAMPLE_RATE;
 
   return (stage, outlet) => {
-    const startAt = onFrame(stage.graph.currentTime + LEAD_SEC);
+    const startAt = soonest(stage.graph);
     const loops = unplayed
       .splice(0)
       .map((samples) => startLoop(stage, outlet, samples, { at: startAt, offset: 0, gain: 1 }));
     let handedOverAt = Infinity;
 
     const cancel = bed((samples) => {
-      const at = onFrame(stage.graph.currentTime + HANDOVER_LEAD_SEC);
+      const at = soonest(stage.graph, HANDOVER_LEAD_SEC);
       const offset = (at - startAt) % openingSec;
       loops.push(startLoop(stage, outlet, samples, { at, offset, gain: 0 }));
       loops[0].crossTo(0, at);

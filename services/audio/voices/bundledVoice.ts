@@ -1,10 +1,8 @@
-import type { AudioOutput } from '@/ports/audioOutput';
-import type { Chance } from '@/ports/chance';
 import { between } from '@/rules/numbers';
 import type { Clip, Gap, SoundFiles } from '@/types/sound';
 import { SAMPLE_RATE } from '@/types/units';
 
-import { alreadyLoaded, createBacklog } from './backlog';
+import { alreadyLoaded, createBacklog, type DecodeClip } from './backlog';
 import { bedVoice } from './bedVoice';
 import { takesVoice } from './takesVoice';
 import { together, type Voice } from './voice';
@@ -15,13 +13,13 @@ const FIRST_TAKE: Gap = { minSec: 0.5, maxSec: 2.5 };
 /** Loads a bundled sound's first moments. With a `spacing`, only its takes play, that far apart. */
 export type LoadBundled = (sound: SoundFiles, spacing: Gap | null) => Promise<Voice>;
 
-export function createBundledLoader(output: AudioOutput, { fraction }: Chance): LoadBundled {
-  const later = createBacklog(output);
+export function createBundledLoader(decode: DecodeClip, fraction: () => number): LoadBundled {
+  const later = createBacklog(decode);
 
   async function loadTakes(clips: Clip[], gap: Gap, isOverBed: boolean): Promise<Voice> {
     const first = Math.floor(fraction() * clips.length);
     const deliveries = clips.map(later);
-    if (!isOverBed) deliveries[first] = alreadyLoaded(await output.decode(clips[first]));
+    if (!isOverBed) deliveries[first] = alreadyLoaded(await decode(clips[first]));
     const durations = clips.map((clip) => clip.frames / SAMPLE_RATE);
     const delaySec = isOverBed ? between(FIRST_TAKE.minSec, FIRST_TAKE.maxSec, fraction()) : 0;
     return takesVoice({ deliveries, durations, gap, first, delaySec }, fraction);
@@ -29,7 +27,7 @@ export function createBundledLoader(output: AudioOutput, { fraction }: Chance): 
 
   return async ({ bed, takes }, spacing) => {
     const voices: Voice[] = [];
-    if (bed && !spacing) voices.push(bedVoice(await output.decode(bed.opening), later(bed.loop)));
+    if (bed && !spacing) voices.push(bedVoice(await decode(bed.opening), later(bed.loop)));
     if (takes) voices.push(await loadTakes(takes.clips, spacing ?? takes.gap, voices.length > 0));
     return together(voices);
   };

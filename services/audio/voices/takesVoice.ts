@@ -2,7 +2,7 @@ import type { Samples } from '@/ports/audioGraph';
 import { laneCount, planTakes, type TakePool } from '@/rules/takePlan';
 import type { Seconds } from '@/types/units';
 
-import { LEAD_SEC } from '../glide';
+import { soonest } from '../soonest';
 import type { Delivery } from './backlog';
 import type { Voice } from './voice';
 
@@ -22,12 +22,12 @@ export function takesVoice(takes: Takes, fraction: () => number): Voice {
     let origin = stage.graph.currentTime + takes.delaySec;
 
     function advance(): void {
-      const now = stage.graph.currentTime;
-      while (origin + cue.at < now + stage.lookaheadSec) {
+      const horizon = stage.graph.currentTime + stage.lookaheadSec;
+      while (origin + cue.at < horizon) {
         const samples = loaded.get(cue.take);
         if (!samples) return;
         // A take that is late delays the whole plan, so that none is cut or crowded.
-        origin = Math.max(origin, now + LEAD_SEC - cue.at);
+        origin = Math.max(origin, soonest(stage.graph) - cue.at);
         lanes[cue.lane].add(samples, origin + cue.at);
         cue = plan.next().value;
       }

@@ -1,0 +1,64 @@
+import { openPhoneStage } from '@/platform/audio/phoneStage';
+import { openWebStage } from '@/platform/audio/webStage';
+import { renderStretch } from '@/test/doubles/audioContext/render';
+import { SimulatedContext } from '@/test/doubles/audioContext/standard';
+import { FRAMES_BY_PATH } from '@/test/standIns/audioOutput';
+import { toAudioBuffer } from '@/tools/sounds/bounce/decodeClip';
+
+import { launchPhone } from './phone';
+import { aMix, UNLOCKED } from './records';
+
+jest.mock('react-native-audio-api', () => jest.requireActual('@/test/doubles/audioContext/phone'));
+
+const STAGES = { phone: openPhoneStage, browser: openWebStage };
+export const PLATFORMS = Object.keys(STAGES);
+
+/** A platform's real stage, over a simulated audio context. */
+function createSimulatedOutput(platform, decode) {
+  const intervals = new Set();
+  SimulatedContext.opened = [];
+  Object.assign(globalThis, {
+    AudioContext: SimulatedContext,
+    setInterval: (action) => intervals.add(action) && action,
+    clearInterval: (action) => intervals.delete(action),
+  });
+
+  const output = {
+    /** Seconds on the audio clock for each on the wall clock. */
+    clockRate: 1,
+    /** While set, the audio runs on and no beat reaches JavaScript. */
+    isStalled: false,
+    contexts: SimulatedContext.opened,
+    context: () => output.contexts.at(-1),
+    decode,
+    open: (listener) =>
+      STAGES[platform]({ ...listener, onBeat: () => output.isStalled || listener.onBeat() }),
+    advance(seconds) {
+      output.context()?.run(seconds * output.clockRate);
+      for (const action of intervals) action();
+    },
+    /** The latest context's samples between two of its times, as `[left, right]`. */
+    render: (from = 0, to = output.context().currentTime) =>
+      renderStretch(output.context(), from, to),
+  };
+  return output;
+}
+
+/** The whole app, unlocked, on a platform's real scheduling. */
+export async function launchOffline(platform, decode) {
+  const phone = await launchPhone({ audioOutput: createSimulatedOutput(platform, decode) });
+  phone.stores.entitlement.setState(UNLOCKED);
+  phone.playLayers = (...layers) =>
+    phone.services.playback.playMix(phone.tap(), aMix('Test', layers));
+  return phone;
+}
+
+/** A `decode` that fills every clip, at its real length, with a known signal. */
+export const decodeAs =
+  (sampleAt) =>
+  async ({ assetPath }) => {
+    const channel = new Float32Array(FRAMES_BY_PATH.get(assetPath));
+    return toAudioBuffer(
+      [0, 1].map((side) => channel.map((_, frame) => sampleAt(frame, side, assetPath))),
+    );
+  };

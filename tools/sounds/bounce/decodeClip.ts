@@ -1,0 +1,24 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { AudioBuffer } from 'node-web-audio-api';
+
+import { SAMPLE_RATE } from '@/types/units';
+
+import type { Stereo } from '../kit/signal';
+import { decodeVorbis } from '../pipeline/vorbis';
+
+export function toAudioBuffer(sound: Stereo): AudioBuffer {
+  const buffer = new AudioBuffer({
+    length: sound[0].length,
+    numberOfChannels: 2,
+    sampleRate: SAMPLE_RATE,
+  });
+  sound.forEach((channel, side) => buffer.copyToChannel(new Float32Array(channel), side));
+  return buffer;
+}
+
+export async function decodeClip({ assetPath }: { assetPath: string }): Promise<AudioBuffer> {
+  const file = await readFile(path.join(__dirname, '../../../assets/sounds', assetPath));
+  return toAudioBuffer(await decodeVorbis(file));
+}
