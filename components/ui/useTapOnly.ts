@@ -1,8 +1,23 @@
-import type { PressableProps } from 'react-native';
+import { useRef } from 'react';
 
-export type TapProps = Pick<PressableProps, 'onPress' | 'onPointerDown'>;
+import { TAP_SLOP, type TapProps } from './tap';
 
-/** Props that call `onPress` only for a tap. On a phone, a drag or a swipe cancels a press itself. */
+/** Props that call `onPress` only for a tap. A phone also presses after a swipe within the control. */
 export function useTapOnly(onPress: TapProps['onPress']): TapProps {
-  return { onPress };
+  const touch = useRef({ pageX: 0, pageY: 0, isSwipe: false });
+
+  return {
+    onTouchStart({ nativeEvent: { pageX, pageY } }) {
+      touch.current = { pageX, pageY, isSwipe: false };
+    },
+    onTouchMove({ nativeEvent: { pageX, pageY } }) {
+      const distance = Math.hypot(pageX - touch.current.pageX, pageY - touch.current.pageY);
+      if (distance > TAP_SLOP) touch.current.isSwipe = true;
+    },
+    onPress(event) {
+      // Keys and screen readers press with no touch, whatever the last one was.
+      const endsSwipe = touch.current.isSwipe && 'changedTouches' in event.nativeEvent;
+      if (!endsSwipe) onPress?.(event);
+    },
+  };
 }

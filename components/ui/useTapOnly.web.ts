@@ -1,8 +1,6 @@
 import { useRef } from 'react';
 
-import type { TapProps } from './useTapOnly';
-
-const TAP_SLOP = 12;
+import { TAP_SLOP, type TapProps } from './tap';
 
 /**
  * Props that call `onPress` only for a tap. A browser also clicks at the end of a mouse drag that
@@ -20,6 +18,8 @@ export function useTapOnly(onPress: TapProps['onPress']): TapProps {
   }
 
   return {
+    // As on a phone. A tile begins to load its sound as the press begins.
+    delayPressIn: 0,
     onPointerDown({ nativeEvent }) {
       landing.current = nativeEvent;
     },
