@@ -51,7 +51,7 @@ export default function describeApp({ projectRoot }: ConfigContext): ExpoConfig 
     },
     web: { output: 'single', favicon: image('favicon') },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

@@ -1,18 +1,18 @@
-import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { ScreenStack } from '@/components/shell/ScreenStack';
 import { SheetHost } from '@/components/shell/SheetHost';
-import { usePalette } from '@/theme';
+import { SystemLook } from '@/components/shell/SystemLook';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout(): ReactElement {
-  const { ground, scheme } = usePalette();
   return (
     <>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+      <SystemLook />
+      <ScreenStack />
       <SheetHost />
     </>
   );

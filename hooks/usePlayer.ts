@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { isSoloOf } from '@/rules/drafts';
 import { describeSource, type SourceSummary } from '@/services/playback/describeSource';
+import type { LibrarySound } from '@/stores/library';
 import { isPlaying } from '@/stores/playback';
 
 import { useApp } from './useApp';
@@ -27,13 +29,12 @@ export function useSource(): SourceSummary {
   );
 }
 
-/** "Playing", or "Paused" with the reason. */
-export function usePlayStatus(): string {
-  const { t } = useTranslation();
-  const status = useStore(useApp().stores.playback, (state) =>
-    isPlaying(state) ? 'playing' : (state.pauseReason ?? 'listener'),
+/** The source's sound, if it is one sound alone and not a mix. */
+export function useSoloSound(): LibrarySound | null {
+  const { lead } = useSource();
+  return useStore(useApp().stores.drafts, ({ current }) =>
+    lead && isSoloOf(current, lead.ref) ? lead : null,
   );
-  return t(`player.status.${status}`);
 }
 
 export function useMasterVolume(): { volume: number; setVolume: (volume: number) => void } {

@@ -10,5 +10,5 @@ export function useSheets(): Pick<Sheets, 'open' | 'close'> {
 
 /** The name of the sheet in front, if one is open. */
 export function useTopSheet(): SheetRequest['name'] | undefined {
-  return useStore(useApp().stores.sheets, (sheets) => topSheet(sheets)?.request.name);
+  return useStore(useApp().stores.sheets, ({ stack }) => topSheet(stack)?.request.name);
 }

@@ -2,6 +2,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { useStore } from 'zustand';
 
 import { clockText } from '@/i18n/formats';
+import type { SleepTimerControl } from '@/services/timer/sleepTimer';
 import type { Countdown, SleepTimer } from '@/types/sleepTimer';
 import type { Instant, Seconds } from '@/types/units';
 
@@ -9,7 +10,7 @@ import { useApp } from './useApp';
 import { useNow } from './useNow';
 import { useTopSheet } from './useSheets';
 
-export function useSleepTimer(): SleepTimer & { extend: () => void; cancel: () => void } {
+export function useSleepTimer(): SleepTimer & SleepTimerControl {
   const { device, services, stores } = useApp();
   const withBump = (act: () => void) => () => {
     device.vibrate('bump');
@@ -17,6 +18,7 @@ export function useSleepTimer(): SleepTimer & { extend: () => void; cancel: () =
   };
   return {
     ...useStore(stores.sleepTimer),
+    ...services.sleepTimer,
     extend: withBump(services.sleepTimer.extend),
     cancel: withBump(services.sleepTimer.cancel),
   };

@@ -30,7 +30,7 @@ export interface Sheets {
   forget(id: number): void;
 }
 
-export function topSheet({ stack }: Sheets): StackedSheet | undefined {
+export function topSheet(stack: StackedSheet[]): StackedSheet | undefined {
   return stack.findLast((sheet) => sheet.isOpen);
 }
 

@@ -1,15 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MiniBar } from '@/components/player/MiniBar';
 import { Dock } from '@/components/shell/Dock';
 import { TAB_BAR_HEIGHT, TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
   return (
-    <Dock bottom={bottom + TAB_BAR_HEIGHT} bar={<MiniBar />}>
+    <Dock lift={TAB_BAR_HEIGHT} bar={<MiniBar />}>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
     </Dock>
   );

@@ -1,19 +1,43 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { StyleSheet } from 'react-native';
 
-import { SoundTile } from '@/components/library/SoundTile';
+import { SoundBrowser } from '@/components/library/SoundBrowser';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
-import { useApp } from '@/hooks/useApp';
+import { SearchField } from '@/components/ui/SearchField';
+import { size, space } from '@/theme';
 
 export default function LibraryTab(): ReactElement {
   const { t } = useTranslation();
-  const library = useStore(useApp().stores.library);
+  const [query, setQuery] = useState<string | null>(null);
+  const isSearching = query !== null;
+
+  const actions = (
+    <RoundButton
+      icon={isSearching ? 'close' : 'magnify'}
+      label={t(isSearching ? 'library.closeSearch' : 'library.search')}
+      onPress={() => setQuery(isSearching ? null : '')}
+    />
+  );
+
   return (
-    <Screen scrolls title={t('shell.tabs.index')}>
-      {[...library].map(([key, sound]) => (
-        <SoundTile key={key} sound={sound} />
-      ))}
+    <Screen wide title={t('shell.tabs.index')} actions={actions}>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('library.searchField')}
+          placeholder={t('library.searchHint')}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
+      )}
+      <SoundBrowser query={query?.trim() ?? ''} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { maxWidth: size.sheetWidth, marginHorizontal: space.side, marginBottom: space.x3 },
+});

@@ -1,12 +1,101 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { PillButton } from '@/components/ui/PillButton';
-import { useApp } from '@/hooks/useApp';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { onHold } from '@/components/ui/onHold';
+import { Spinner } from '@/components/ui/Spinner';
+import { Tappable } from '@/components/ui/Tappable';
+import { useSoundTile } from '@/hooks/useSoundTile';
 import { useTap } from '@/hooks/useTap';
 import type { LibrarySound } from '@/stores/library';
+import { glassSurface, radius, space, themedStyles, usePalette, wash, withAlpha } from '@/theme';
 
-export function SoundTile({ sound }: { sound: LibrarySound }): ReactElement {
-  const { playback } = useApp().services;
-  const play = useTap((tap) => playback.playSound(tap, sound.ref));
-  return <PillButton variant="glass" icon={sound.icon} label={sound.name} onPress={play} />;
-}
+import { HeartButton } from './HeartButton';
+
+/** A sound in the Library. A tap plays it, and a long press opens its sheet. */
+export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySound }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const { isSounding, isSlowToLoad, warm, choose, showDetails } = useSoundTile(sound);
+  const tint = palette.kinds[sound.kind];
+  const obstacle =
+    sound.availability !== 'ready' && t(`library.availability.${sound.availability}`);
+  const origin = sound.kind === 'own' && t(`library.origins.${sound.record.origin}`);
+  const note = obstacle || origin;
+  const noteId = useId();
+  const lit = {
+    backgroundColor: wash(tint),
+    borderColor: tint,
+    boxShadow: `0 0 0 1px ${tint}, 0 0 18px ${withAlpha(tint, 0.35)}`,
+  };
+
+  return (
+    <View style={styles.frame}>
+      <Tappable
+        aria-label={sound.name}
+        aria-busy={isSlowToLoad}
+        aria-current={isSounding}
+        accessibilityState={{ selected: isSounding }}
+        accessibilityHint={note || undefined}
+        aria-describedby={note ? noteId : undefined}
+        onPressIn={warm}
+        onPress={useTap(choose)}
+        {...onHold(t('library.details'), showDetails)}
+        style={[styles.tile, isSounding && lit]}
+      >
+        <Icon name={sound.icon} size={34} color={tint} />
+        <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>
+          {sound.name}
+        </AppText>
+        {origin && (
+          <AppText
+            id={noteId}
+            variant="detail"
+            tone={obstacle ? 'caution' : 'quiet'}
+            align="center"
+            numberOfLines={2}
+          >
+            {note}
+          </AppText>
+        )}
+        <View style={styles.corner}>
+          {sound.availability === 'locked' && (
+            <View id={noteId} role="img" aria-label={t('library.availability.locked')}>
+              <Icon name="lock" size={16} color={palette.quiet} />
+            </View>
+          )}
+          {isSounding && <Icon name="equalizer" size={18} color={tint} />}
+          {isSlowToLoad && <Spinner color={tint} />}
+        </View>
+      </Tappable>
+      <HeartButton sound={sound} iconSize={18} style={styles.heart} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flex: 1 },
+  tile: {
+    ...glassSurface(palette),
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.x1,
+    paddingTop: space.x3,
+    borderRadius: radius.medium,
+  },
+  name: { maxWidth: '100%', marginTop: 6 },
+  corner: {
+    position: 'absolute',
+    top: 10,
+    left: 10,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  heart: { position: 'absolute', top: -1, right: -1, outlineOffset: -6 },
+}));

@@ -7,9 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tappable } from '@/components/ui/Tappable';
-import { usePlayStatus, useSource } from '@/hooks/usePlayer';
+import { useSource } from '@/hooks/usePlayer';
+import { usePlayStatus } from '@/hooks/usePlayStatus';
 import { useSheets } from '@/hooks/useSheets';
-import { useClockText, useSleepTimer } from '@/hooks/useSleepTimer';
+import { useSleepTimer } from '@/hooks/useSleepTimer';
 import { floatingSurface, radius, size, space, themedStyles, usePalette } from '@/theme';
 
 import { MainPlayButton } from './MainPlayButton';
@@ -25,10 +26,8 @@ export function MiniBar(): ReactElement | null {
   const { open } = useSheets();
   const { title, lead } = useSource();
   const { countdown } = useSleepTimer();
-  const playStatus = usePlayStatus();
-  const clockText = useClockText();
+  const status = usePlayStatus();
   if (!lead) return null;
-  const status = countdown ? t('timer.silentAt', { time: clockText(countdown.endAt) }) : playStatus;
 
   return (
     <View style={styles.bar}>

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomClearanceContext } from '@/components/ui/bottomClearance';
 import { useTopSheet } from '@/hooks/useSheets';
@@ -9,40 +10,35 @@ import { space } from '@/theme';
 import { Notices } from './Notices';
 
 interface Props {
-  /** How far above the window's bottom edge it floats. */
-  bottom: number;
+  /** The height of a bar that lies between the screen and the window's bottom edge. */
+  lift?: number;
   /** What stays under the notices. */
   bar?: ReactNode;
   children: ReactNode;
 }
 
 /** Floats the notices over the foot of a screen, and tells its lists how far to scroll clear. */
-export function Dock({ bottom, bar, children }: Props): ReactElement {
+export function Dock({ lift = 0, bar, children }: Props): ReactElement {
+  const bottom = useSafeAreaInsets().bottom + lift;
   const [height, setHeight] = useState(0);
   const topSheet = useTopSheet();
   const isInFront = useIsFocused() && !topSheet;
 
   return (
-    <BottomClearanceContext value={height}>
+    <BottomClearanceContext value={lift > 0 ? height : bottom + height}>
       {children}
       <View
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.dock, { bottom }]}
       >
         {isInFront && <Notices />}
-        {bar}
+        <View style={styles.bar}>{bar}</View>
       </View>
     </BottomClearanceContext>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    position: 'absolute',
-    left: space.x3,
-    right: space.x3,
-    gap: space.x2,
-    paddingBottom: space.x2,
-    pointerEvents: 'box-none',
-  },
+  dock: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  bar: { paddingHorizontal: space.x3, paddingBottom: space.x2, pointerEvents: 'box-none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FadeBanner } from '@/components/timer/FadeBanner';
 import { Toast } from '@/components/ui/Toast';
@@ -12,7 +12,7 @@ import { space } from '@/theme';
  * What must be seen whichever screen or sheet is open. The one in front draws it in room of its
  * own, so that it covers no control and is within the keyboard's reach.
  */
-export function Notices({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function Notices(): ReactElement | null {
   const { t } = useTranslation();
   const message = useMessage();
   const retrySave = useSaveFailure();
@@ -20,7 +20,7 @@ export function Notices({ style }: { style?: StyleProp<ViewStyle> }): ReactEleme
   if (!message && !retrySave && !isFading) return null;
 
   return (
-    <View style={[styles.stack, style]}>
+    <View style={styles.stack}>
       {message && (
         <Toast
           key={message.text}
@@ -39,4 +39,11 @@ export function Notices({ style }: { style?: StyleProp<ViewStyle> }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: space.x2, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  stack: {
+    gap: space.x2,
+    paddingHorizontal: space.x3,
+    paddingVertical: space.x2,
+    pointerEvents: 'box-none',
+  },
+});

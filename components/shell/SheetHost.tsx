@@ -1,17 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { SoundSheet } from '@/components/library/SoundSheet';
+import { NightView } from '@/components/player/NightView';
+import { NowPlayingSheet } from '@/components/player/NowPlayingSheet';
+import { SleepTimerSheet } from '@/components/timer/SleepTimerSheet';
 import { SheetSlotContext } from '@/components/ui/SheetSlot';
 import { UnlockSheet } from '@/components/unlock/UnlockSheet';
 import { useApp } from '@/hooks/useApp';
-import type { SheetRequest } from '@/stores/sheets';
+import { type SheetRequest, topSheet } from '@/stores/sheets';
+
+import { Notices } from './Notices';
 
 function sheetFor(request: SheetRequest): ReactNode {
   switch (request.name) {
     case 'missingLinks':
       return null;
+    case 'night':
+      return <NightView />;
     case 'nowPlaying':
-      return null;
+      return <NowPlayingSheet />;
+    case 'sleepTimer':
+      return <SleepTimerSheet />;
+    case 'sound':
+      return <SoundSheet sound={request.sound} />;
     case 'unlock':
       return <UnlockSheet />;
   }
@@ -20,7 +32,7 @@ function sheetFor(request: SheetRequest): ReactNode {
 /** Draws the open sheets over every screen, the latest on top. */
 export function SheetHost(): ReactElement[] {
   const { stack, close, forget } = useStore(useApp().stores.sheets);
-  const top = stack.findLast((sheet) => sheet.isOpen);
+  const top = topSheet(stack);
 
   return stack.map(({ id, request, isOpen }) => (
     <SheetSlotContext
@@ -28,6 +40,7 @@ export function SheetHost(): ReactElement[] {
       value={{
         isOpen,
         isTop: id === top?.id,
+        notices: id === top?.id && <Notices />,
         onRequestClose: () => close(request.name),
         onClosed: () => forget(id),
       }}

@@ -6,6 +6,7 @@ import { size, space } from '@/theme';
 
 import { useBottomClearance } from './bottomClearance';
 import { Ground } from './Ground';
+import { PageTitle } from './PageTitle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends ScreenHeaderProps {
@@ -29,6 +30,7 @@ export function Screen({ scrolls, wide, children, ...header }: Props): ReactElem
 
   return (
     <View style={styles.screen}>
+      <PageTitle title={header.title} />
       <Ground />
       <KeyboardAvoidingView behavior="padding" style={[styles.column, bounds]}>
         <ScreenHeader {...header} />

@@ -19,7 +19,7 @@ interface Props {
   /**
    * `fit` is as tall as its children, pads and spaces them, and scrolls when they are too tall.
    * `tall` has a fixed height and a bare body, for a `BottomSheetFlatList` or its like.
-   * `full` covers the window and draws nothing but its children.
+   * `full` covers the window and draws nothing but its children, which place the slot's notices.
    */
   variant?: 'fit' | 'tall' | 'full';
   /** Buttons that stay in view under the body. */
@@ -38,7 +38,7 @@ export function Sheet({
   onDismiss,
   children,
 }: Props): ReactElement {
-  const { onRequestClose } = useSheetSlot();
+  const { notices, onRequestClose } = useSheetSlot();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.x4);
   // The library's own sizing counts the scrolling part alone, without a header or footer beside it.
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -60,6 +60,8 @@ export function Sheet({
     <SheetFrame title={title} height={variant === 'tall' ? '100%' : fitted} onDismiss={onDismiss}>
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         <SheetHeader title={title} subtitle={subtitle} onClose={onDismiss ?? onRequestClose} />
+        {/* A fitted sheet grows upward and a tall one's list gives way, so no control moves. */}
+        {variant === 'fit' && notices}
       </View>
       {variant === 'tall' ? (
         <View style={styles.bare}>{children}</View>
@@ -77,6 +79,7 @@ export function Sheet({
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={{ paddingBottom }}
       >
+        {variant === 'tall' && notices}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </SheetFrame>

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 
 import type { PressHandler } from './Tappable';
 
@@ -8,6 +8,8 @@ export interface SheetSlot {
   isOpen: boolean;
   /** Only the top sheet holds the focus, and answers Escape and Back. */
   isTop: boolean;
+  /** The app's toasts and banners, which the top sheet makes room for. */
+  notices?: ReactNode;
   onRequestClose: () => void;
   /** The sheet is out of sight, and can be unmounted. */
   onClosed: () => void;

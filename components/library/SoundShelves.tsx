@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { FlatList, type ListRenderItem, useWindowDimensions, View } from 'react-native';
+
+import { useBottomClearance } from '@/components/ui/bottomClearance';
+import type { KindSection } from '@/services/library/sections';
+import { size, space } from '@/theme';
+
+import { GridLine } from './GridLine';
+import { type GridRow, planGrid } from './gridPlan';
+import { KindRail } from './KindRail';
+import { useSectionScroll } from './useSectionScroll';
+
+/** The least that the header, the filters, the rail and the tabs take from the window's height. */
+const BARS_HEIGHT = 230;
+/** Rows out of view are drawn a few at a time, so that a tap never waits long for its turn. */
+const ROWS_AT_A_TIME = 3;
+const SCREENS_KEPT = 15;
+
+const drawRow: ListRenderItem<GridRow> = ({ item }) => <GridLine row={item} />;
+
+interface Props {
+  sections: KindSection[];
+  /** Follows the last section. */
+  footer?: ReactNode;
+}
+
+/** The sections of tiles, under the rail that follows them. At first it draws only what is in view. */
+export function SoundShelves({ sections, footer }: Props): ReactElement {
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
+  const width = Math.min(windowWidth, size.gridWidth) - 2 * space.side;
+  const rows = useMemo(
+    () => planGrid(sections, { width, fontScale }),
+    [fontScale, sections, width],
+  );
+  const list = useRef<FlatList<GridRow>>(null);
+  const { current, jumpTo, follow } = useSectionScroll(list, rows);
+
+  return (
+    <>
+      <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
+      <FlatList
+        ref={list}
+        data={rows}
+        renderItem={drawRow}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rows[index].length,
+          offset: rows[index].offset,
+        })}
+        initialNumToRender={rows.filter(({ offset }) => offset < height - BARS_HEIGHT).length}
+        maxToRenderPerBatch={ROWS_AT_A_TIME}
+        windowSize={SCREENS_KEPT}
+        onScroll={follow}
+        scrollEventThrottle={32}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListFooterComponent={<ListEnd>{footer}</ListEnd>}
+      />
+    </>
+  );
+}
+
+/** A part of its own, so that the mini bar's arrival does not redraw the list. */
+function ListEnd({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useBottomClearance();
+  return <View style={{ paddingBottom, paddingHorizontal: space.side }}>{children}</View>;
+}
