@@ -1,0 +1,5 @@
+import { findFault } from '@/test/support/model/run';
+
+test('10,000 random sequences find no sound without a tap', async () => {
+  expect(await findFault(10_000)).toBeNull();
+}, 900_000);
