@@ -3,7 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
-import { wrap } from '@/stores/archive/envelope';
+import { seedStorage } from '@/tools/seedStorage';
 import { serveFolder } from '@/tools/serveFolder';
 
 import { outputOf } from './output';
@@ -43,12 +43,7 @@ export const test = base.extend({
 
 /** Opens the app. `records` are put in its storage first, by path: `{ 'mixes/<id>': mix }`. */
 export async function openApp(page, records = {}, route = '/') {
-  const entries = Object.entries(records).map(([key, record]) => [`tinroof/${key}`, wrap(record)]);
-  await page.addInitScript((stored) => {
-    if (sessionStorage.isSeeded) return;
-    sessionStorage.isSeeded = true;
-    for (const [key, text] of stored) localStorage.setItem(key, text);
-  }, entries);
+  await seedStorage(page, records);
   await page.goto(route);
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
