@@ -1,6 +1,6 @@
 import type { Hertz, Seconds } from '@/types/units';
 
-import { ease, modulate, type Curve } from '../kit/curves';
+import { ease, lerp, modulate, type Curve } from '../kit/curves';
 import { bandPass, lowPass, sweep } from '../kit/filters';
 import { whiteNoise } from '../kit/noise';
 import { addPlaced } from '../kit/place';
@@ -17,93 +17,120 @@ import {
 } from '../kit/signal';
 import { gustShape, gustySpeed, type Turbulence } from './gusts';
 
-/** Something that sounds in the wind. `speed` is a multiple of a moderate breeze. */
+/** Renders one wind-driven source. `speed` is a multiple of the reference speed, 5 m/s. */
 export type Obstacle = (random: Random, seconds: Seconds, speed: Curve) => Mono;
 
-/** A place, and how the air moves through it. */
 export interface Terrain {
   obstacles: Obstacle[];
   turbulence: Turbulence;
-  /** The time that a gust takes to cross from one side to the other. */
+  /** The time that a gust takes to cross the stereo field. */
   crossingSec: Seconds;
 }
 
-interface Cylinders {
+interface Cylinder {
   diameterMm: number;
+  /** RMS level at the reference speed. */
   levelDb: Decibels;
 }
 
-const BREEZE_MM_PER_SEC = 5000;
+interface RushOptions extends Cylinder {
+  /** Amplitude is proportional to `speed ** power`. */
+  power: number;
+  /** Resonance at the shedding frequency: higher for more uniform diameters. */
+  q?: number;
+}
+
+interface WhistleOptions extends Cylinder {
+  /** The speed below which the tone is silent. */
+  onset: number;
+}
+
+const REFERENCE_SPEED_MM_PER_SEC = 5000;
 const STROUHAL_NUMBER = 0.2;
 const STAND_DIRECTIONS = [-0.9, -0.35, 0.35, 0.9];
-const LOCAL_EDDIES: Turbulence = { eddySec: 1.2, intensity: 0.05 };
+const LOCAL_TURBULENCE: Turbulence = { eddySec: 1.2, intensity: 0.05 };
+const WHISTLE_Q = 45;
+/** A vibrating wire entrains its vortices, so its frequency rises more slowly than the speed. */
+const LOCK_IN_EXPONENT = 0.6;
+const WHISTLE_ONSET_SPAN = 0.5;
 
-/** The rate at which a cylinder sheds vortices in the breeze. */
-const sheddingHz = (diameterMm: number): Hertz =>
-  (STROUHAL_NUMBER * BREEZE_MM_PER_SEC) / diameterMm;
+/** The vortex-shedding frequency of a cylinder at the reference speed. */
+const getSheddingHz = (diameterMm: number): Hertz =>
+  (STROUHAL_NUMBER * REFERENCE_SPEED_MM_PER_SEC) / diameterMm;
 
-/** Countless needles, twigs or stalks: their pitch goes as the speed, their level as its power. */
-export function rush({ diameterMm, levelDb, power }: Cylinders & { power: number }): Obstacle {
+/** Broadband noise of many needles, twigs or stalks. Speed drives both cutoff and level. */
+export function createRush({ diameterMm, levelDb, power, q = 1 }: RushOptions): Obstacle {
   return (random, seconds, speed) => {
-    const hz = sheddingHz(diameterMm);
-    const noise = sweep(whiteNoise(random, seconds), (time) => lowPass(hz * speed(time), 1));
+    const hz = getSheddingHz(diameterMm);
+    const noise = sweep(whiteNoise(random, seconds), (time) => lowPass(hz * speed(time), q));
     const gain = fromDb(levelDb) / rms(noise);
     return modulate(noise, (time) => gain * speed(time) ** power);
   };
 }
 
-const WHISTLE_Q = 45;
-/** A wire that sings pulls the vortices toward its own note, so the pitch lags behind the speed. */
-const LOCK_IN_EXPONENT = 0.6;
-const WHISTLE_ONSET_SPAN = 0.5;
-
-/** One wire or stem, which sings once the speed passes `onset`. */
-export function whistle({ diameterMm, levelDb, onset }: Cylinders & { onset: number }): Obstacle {
+/** The aeolian tone of one wire or stem. */
+export function createWhistle({ diameterMm, levelDb, onset }: WhistleOptions): Obstacle {
   return (random, seconds, speed) => {
-    const hz = random.logNormal(sheddingHz(diameterMm), 0.1);
-    const narrowed = (noise: Mono): Mono =>
+    const hz = random.logNormal(getSheddingHz(diameterMm), 0.1);
+    const applyResonance = (noise: Mono): Mono =>
       sweep(noise, (time) => bandPass(hz * speed(time) ** LOCK_IN_EXPONENT, WHISTLE_Q));
-    const tone = narrowed(narrowed(whiteNoise(random, seconds)));
+    const tone = applyResonance(applyResonance(whiteNoise(random, seconds)));
     const gain = fromDb(random.normal(levelDb, 3)) / rms(tone);
     return modulate(tone, (time) => gain * ease((speed(time) - onset) / WHISTLE_ONSET_SPAN));
   };
 }
 
-/** Sounds each stand of obstacles in turn, as the same air reaches it. */
-function blow(
+/** Renders the obstacles once per direction, each delayed by the airflow's travel time. */
+function renderStands(
   random: Random,
   seconds: Seconds,
   { obstacles, crossingSec }: Terrain,
-  air: { speed: Curve; presence: Curve },
+  airflow: { speed: Curve; envelope: Curve },
 ): Stereo {
-  const sound = stereoSilence(seconds);
+  const output = stereoSilence(seconds);
   const heading = random.pick([-1, 1]);
-  STAND_DIRECTIONS.forEach((direction, order) => {
-    const delay = (crossingSec * order) / (STAND_DIRECTIONS.length - 1);
-    const local = gustySpeed(random, seconds, LOCAL_EDDIES);
-    const speed: Curve = (time) => air.speed(time - delay) * local(time);
+  STAND_DIRECTIONS.forEach((direction, standIndex) => {
+    const delaySec = (crossingSec * standIndex) / (STAND_DIRECTIONS.length - 1);
+    const localSpeed = gustySpeed(random, seconds, LOCAL_TURBULENCE);
+    const speed: Curve = (time) => airflow.speed(time - delaySec) * localSpeed(time);
     const stand = silence(seconds);
-    obstacles.forEach((obstacle, index) =>
-      add(stand, obstacle(random.fork(`${order} ${index}`), seconds, speed)),
+    obstacles.forEach((renderObstacle, index) =>
+      add(stand, renderObstacle(random.fork(`${standIndex} ${index}`), seconds, speed)),
     );
-    const heard = modulate(stand, (time) => air.presence(time - delay));
-    addPlaced(sound, heard, { direction: heading * direction, distanceM: 1 });
+    const enveloped = modulate(stand, (time) => airflow.envelope(time - delaySec));
+    addPlaced(output, enveloped, { direction: heading * direction, distanceM: 1 });
   });
-  return sound;
+  return output;
 }
 
-/** The wind between gusts. */
-export function breeze(random: Random, seconds: Seconds, terrain: Terrain): Stereo {
-  const speed = gustySpeed(random, seconds, terrain.turbulence);
-  return blow(random, seconds, terrain, { speed, presence: () => 1 });
+/** The wind between gusts. Its speed has the period `loopSec`, so the seam has no level step. */
+export function renderBreeze(
+  random: Random,
+  seconds: Seconds,
+  terrain: Terrain,
+  loopSec = seconds,
+): Stereo {
+  const openSpeed = gustySpeed(random, 2 * loopSec, terrain.turbulence);
+  const speed: Curve = (time) => {
+    const loopTime = (time + loopSec) % loopSec;
+    const crossfade = ease(loopTime / terrain.turbulence.eddySec);
+    return lerp(openSpeed(loopTime + loopSec), openSpeed(loopTime), crossfade);
+  };
+  return renderStands(random, seconds, terrain, { speed, envelope: () => 1 });
 }
 
-/** What one gust adds to the breeze. At its height the speed is `peak` times the mean. */
-export function gust(random: Random, seconds: Seconds, terrain: Terrain, peak: number): Stereo {
+/** One gust, to be mixed over the breeze. `peakSpeed` is a multiple of the reference speed. */
+export function renderGust(
+  random: Random,
+  seconds: Seconds,
+  terrain: Terrain,
+  peakSpeed: number,
+): Stereo {
   const shape = gustShape(random, seconds - terrain.crossingSec);
-  const eddies = gustySpeed(random, seconds, LOCAL_EDDIES);
-  return blow(random, seconds, terrain, {
-    speed: (time) => peak ** shape(time) * eddies(time),
-    presence: (time) => Math.sqrt(shape(time)),
+  const envelope: Curve = (time) => Math.sqrt(shape(time));
+  const eddySpeed = gustySpeed(random, seconds, LOCAL_TURBULENCE);
+  return renderStands(random, seconds, terrain, {
+    speed: (time) => peakSpeed ** envelope(time) * eddySpeed(time),
+    envelope,
   });
 }
