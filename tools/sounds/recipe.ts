@@ -30,6 +30,8 @@ export interface Recipe {
   id: string;
   bed?: BedRecipe;
   takes?: TakesRecipe;
+  /** The peak limiter's ceiling in dBFS, for a sound with sharp transients. Default: no limiter. */
+  peakCeilingDb?: Decibels;
   /** Vorbis quality from -1 to 10, where the usual one does not suit. */
   quality?: number;
 }

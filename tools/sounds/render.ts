@@ -4,7 +4,7 @@ import { CATEGORIES, type Category } from '@/types/sound';
 
 import { asDecoded, encodeSound } from './pipeline/encode';
 import { brokenLimits } from './pipeline/limits';
-import { master } from './pipeline/master';
+import { masterRecipe } from './pipeline/master';
 import { writeAudio, writeEntry } from './pipeline/publish';
 import type { Recipe } from './recipe';
 import { RECIPES } from './recipes';
@@ -17,7 +17,7 @@ function refuse(reason: string): void {
 }
 
 async function renderSound(category: Category, recipe: Recipe): Promise<void> {
-  const sound = await encodeSound(master(recipe), recipe.quality);
+  const sound = await encodeSound(masterRecipe(recipe), recipe.quality);
   const faults = brokenLimits(asDecoded(sound));
   if (faults.length > 0) return refuse(`${recipe.id} was not written. ${faults.join(' ')}`);
   const files = await writeAudio(SOUNDS_FOLDER, recipe.id, sound);

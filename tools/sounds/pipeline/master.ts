@@ -1,5 +1,6 @@
 import { fadeEnds } from '../kit/curves';
 import { filter, highPass } from '../kit/filters';
+import { limitPeaks } from '../kit/limiter';
 import { powerSteps } from '../kit/loudness';
 import { Random } from '../kit/random';
 import {
@@ -60,10 +61,22 @@ function balance(audio: SoundAudio, overBedDb: Decibels | undefined): SoundAudio
   return amplify(audio, gainToTarget({ bed }), gainToTarget({ takes }) * fromDb(overBedDb));
 }
 
-/** Renders a recipe into a closed loop and clean takes, at the library's loudness. */
-export function master({ id, bed, takes }: Recipe): SoundAudio {
+const normalizeLoudness = (audio: SoundAudio): SoundAudio => amplify(audio, gainToTarget(audio));
+
+function limitClips({ bed, takes }: SoundAudio, ceilingDb: Decibels): SoundAudio {
+  return {
+    bed: bed && limitPeaks(bed, ceilingDb),
+    takes: takes && { ...takes, clips: takes.clips.map((clip) => limitPeaks(clip, ceilingDb)) },
+  };
+}
+
+/** Renders a recipe into a closed loop and trimmed takes, at the library's target loudness. */
+export function masterRecipe({ id, bed, takes, peakCeilingDb }: Recipe): SoundAudio {
   const random = new Random(id);
   const raw = { bed: bed && renderBed(random, bed), takes: takes && renderTakes(random, takes) };
-  const audio = balance(raw, takes?.overBedDb);
-  return amplify(audio, gainToTarget(audio));
+  const normalized = normalizeLoudness(balance(raw, takes?.overBedDb));
+  if (peakCeilingDb === undefined) return normalized;
+  // The make-up gain after the first pass raises the peaks over `peakCeilingDb` again.
+  const firstPass = normalizeLoudness(limitClips(normalized, peakCeilingDb));
+  return normalizeLoudness(limitClips(firstPass, peakCeilingDb));
 }
