@@ -2,13 +2,13 @@ import type { Gain } from '@/types/units';
 
 import { loudness } from '../kit/loudness';
 import { fromDb, rms, scaleStereo, type Decibels } from '../kit/signal';
-import { atMeanPace, type SoundAudio } from './perform';
+import { renderAtMeanPace, type SoundAudio } from './perform';
 
 const TARGET_LUFS: Decibels = -25;
 
 /** The gain that brings a sound, played at its mean pace, to the library's loudness. */
 export function gainToTarget(audio: SoundAudio): Gain {
-  const played = atMeanPace(audio);
+  const played = renderAtMeanPace(audio);
   // A model's own level may lie under the meter's gate, so it is measured near full scale.
   const lift = 1 / Math.hypot(...played.map(rms));
   const gain = lift * fromDb(TARGET_LUFS - loudness(scaleStereo(played, lift)));

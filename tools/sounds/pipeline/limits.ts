@@ -1,6 +1,6 @@
 import { truePeak } from '../kit/loudness';
 import { durationOf } from '../kit/signal';
-import { atMeanPace, type SoundAudio } from './perform';
+import { renderAtMeanPace, type SoundAudio } from './perform';
 
 const SHORTEST_BED_SEC = 31;
 const LONGEST_TAKE_SEC = 30;
@@ -14,7 +14,7 @@ export function brokenLimits(audio: SoundAudio): string[] {
   const bedSec = audio.bed ? durationOf(audio.bed[0]) : 0;
   const takesSec = audio.takes?.clips.map(([left]) => durationOf(left)) ?? [];
   const totalSec = takesSec.reduce((sum, seconds) => sum + seconds, bedSec);
-  const peak = truePeak(atMeanPace(audio));
+  const peak = truePeak(renderAtMeanPace(audio));
   return [
     audio.bed && bedSec < SHORTEST_BED_SEC && `The bed is under ${SHORTEST_BED_SEC} s.`,
     audio.takes && takesSec.length < FEWEST_TAKES && `It has under ${FEWEST_TAKES} takes.`,

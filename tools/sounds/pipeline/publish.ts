@@ -6,7 +6,7 @@ import { format, resolveConfig } from 'prettier';
 import type { Category, Clip, SoundFiles } from '@/types/sound';
 
 import { asDecoded, type EncodedClip, type EncodedSound } from './encode';
-import { atMeanPace } from './perform';
+import { renderAtMeanPace } from './perform';
 import { bandLevels } from './spectrum';
 
 /** Replaces a sound's folder of audio files, and describes what it wrote. */
@@ -32,7 +32,9 @@ export async function writeAudio(
       ? { loop: await write('bed', bed.loop), opening: await write('opening', bed.opening) }
       : null,
     takes: takes ? { clips: await writeTakes(takes.clips), gap: takes.gap } : null,
-    spectrum: bandLevels(atMeanPace(asDecoded(sound))).map((level) => Number(level.toFixed(1))),
+    spectrum: bandLevels(renderAtMeanPace(asDecoded(sound))).map((level) =>
+      Number(level.toFixed(1)),
+    ),
   };
 }
 
