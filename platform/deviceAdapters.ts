@@ -4,6 +4,7 @@ import { createAudioOutput } from './audio/audioOutput';
 import { systemChance } from './chance';
 import { systemClock } from './clock';
 import { createDevice } from './device';
+import { createScheduler } from './reminders/scheduler';
 import { createAudioSession } from './session/audioSession';
 import { deviceStorage } from './storage';
 
@@ -15,6 +16,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'analytics' | 'billing'> 
     chance: systemChance,
     clock: systemClock,
     device: createDevice(),
+    scheduler: createScheduler(systemClock),
     storage: deviceStorage,
   };
 }

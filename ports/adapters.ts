@@ -6,6 +6,7 @@ import type { Chance } from './chance';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import type { KeyValueStore } from './keyValueStore';
+import type { Scheduler } from './scheduler';
 
 /** Everything that the app needs from outside itself. An entry point, or a test, hands it in. */
 export interface Adapters {
@@ -16,5 +17,6 @@ export interface Adapters {
   chance: Chance;
   clock: Clock;
   device: Device;
+  scheduler: Scheduler;
   storage: KeyValueStore;
 }

@@ -7,6 +7,8 @@ import { createDraftEditor, type DraftEditor } from './mixer/draftEditor';
 import { createSavedMixes, type SavedMixes } from './mixer/savedMixes';
 import { createPlayback, type Playback } from './playback/playback';
 import { answerSystemEvents } from './playback/systemEvents';
+import { handleNotificationTaps } from './reminders/notificationTaps';
+import { createReminders, type Reminders } from './reminders/reminders';
 import { createTapGate, type TapGate } from './tap/gate';
 import { createSleepTimer, type SleepTimerControl } from './timer/sleepTimer';
 import { createUnlock, type Unlock } from './unlock/unlock';
@@ -17,6 +19,7 @@ export interface Services {
   gate: TapGate;
   mixes: SavedMixes;
   playback: Playback;
+  reminders: Reminders;
   sleepTimer: SleepTimerControl;
   unlock: Unlock;
 }
@@ -27,6 +30,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
   const draft = createDraftEditor(core);
   const playback = createPlayback(core, speaker, draft);
   answerSystemEvents(core, gate, speaker, playback);
+  handleNotificationTaps(core, gate, playback);
 
   return {
     draft,
@@ -34,6 +38,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
     gate,
     mixes: createSavedMixes(core),
     playback,
+    reminders: createReminders(core),
     sleepTimer: createSleepTimer(core, speaker, playback),
     unlock: createUnlock(core),
   };

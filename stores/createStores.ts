@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { STARTER_MIX } from '@/data/starterMix';
@@ -6,6 +7,7 @@ import type { Entitlement } from '@/types/entitlement';
 import { type Favorite, favoriteSchema } from '@/types/favorite';
 import { type Mix, mixSchema } from '@/types/mix';
 import type { PlaybackState } from '@/types/playback';
+import { type Reminder, reminderSchema } from '@/types/reminder';
 import type { Settings } from '@/types/settings';
 import type { SleepTimer, TimerChoice } from '@/types/sleepTimer';
 import { type UserSound, userSoundSchema } from '@/types/userSound';
@@ -17,6 +19,7 @@ import { createEntitlementStore } from './entitlement';
 import { createLibraryStore, type Library } from './library';
 import { createMessagesStore, type Messages } from './messages';
 import { createMasterStore, createPlaybackStore } from './playback';
+import { createSchedulerStatusStore, type SchedulerStatus } from './schedulerStatus';
 import { createSettingsStore } from './settings';
 import { createSheetsStore, type Sheets } from './sheets';
 import { createSleepTimerStore, createTimerChoiceStore } from './sleepTimer';
@@ -24,6 +27,8 @@ import { createSyncProgressStore, type SyncProgress } from './sync';
 
 export interface Stores {
   checkout: StoreApi<Checkout>;
+  /** Sequence numbers of the handled notification taps, by `firingId`. */
+  consumedFirings: Collection<number>;
   drafts: StoreApi<Drafts>;
   entitlement: StoreApi<Entitlement>;
   /** By `SoundKey`. */
@@ -33,6 +38,8 @@ export interface Stores {
   messages: StoreApi<Messages>;
   mixes: Collection<Mix>;
   playback: StoreApi<PlaybackState>;
+  reminders: Collection<Reminder>;
+  schedulerStatus: StoreApi<SchedulerStatus>;
   settings: StoreApi<Settings>;
   sheets: StoreApi<Sheets>;
   sleepTimer: StoreApi<SleepTimer>;
@@ -46,6 +53,7 @@ export function createStores(archive: Archive, t: TFunction): Stores {
   const userSounds = archive.collection('userSounds', userSoundSchema);
   return {
     checkout: createCheckoutStore(),
+    consumedFirings: archive.collection('consumedFirings', z.int()),
     drafts: createDraftsStore(archive),
     entitlement,
     favorites: archive.collection('favorites', favoriteSchema),
@@ -54,6 +62,8 @@ export function createStores(archive: Archive, t: TFunction): Stores {
     messages: createMessagesStore(),
     mixes: archive.collection('mixes', mixSchema, { [STARTER_MIX.id]: STARTER_MIX }),
     playback: createPlaybackStore(),
+    reminders: archive.collection('reminders', reminderSchema),
+    schedulerStatus: createSchedulerStatusStore(),
     settings: createSettingsStore(archive),
     sheets: createSheetsStore(),
     sleepTimer: createSleepTimerStore(),

@@ -3,6 +3,7 @@ import draft from './draft.json';
 import kinds from './kinds.json';
 import library from './library.json';
 import player from './player.json';
+import reminders from './reminders.json';
 import shell from './shell.json';
 import sounds from './sounds.json';
 import timer from './timer.json';
@@ -14,6 +15,7 @@ export const en = {
   kinds,
   library,
   player,
+  reminders,
   shell,
   sounds,
   timer,

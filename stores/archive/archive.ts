@@ -13,6 +13,11 @@ const ASIDE_PREFIX = 'tinroof-aside/';
 /** Records by id. `setState({ [id]: record })` adds or replaces one. */
 export type Collection<T> = StoreApi<Record<string, T>>;
 
+/** Removes the record `id` without a tombstone. Synced records use `markDeleted` instead. */
+export function removeRecord<T>(collection: Collection<T>, id: string): void {
+  collection.setState(({ [id]: _removed, ...rest }) => rest, true);
+}
+
 interface ArchiveHealth {
   /** False while a failed write waits to be tried again. */
   isSaved: boolean;

@@ -9,6 +9,7 @@ import { createTestSession } from '@/test/standIns/audioSession';
 import { createTestChance } from '@/test/standIns/chance';
 import { createTestClock, settle } from '@/test/standIns/clock';
 import { createTestDevice } from '@/test/standIns/device';
+import { createTestScheduler } from '@/test/standIns/scheduler';
 import { createTestStorage } from '@/test/standIns/storage';
 
 import { bundled } from './records';
@@ -19,15 +20,16 @@ const { t } = createI18n();
  * A phone made of stand-ins, on which the real app can be launched, killed and launched again.
  * A stand-in's `kill` drops whatever would die with the app's process.
  */
-export function createPhone(overrides = {}) {
+export function createPhone({ clock = createTestClock(), ...overrides } = {}) {
   const adapters = {
     analytics: createLocalAnalytics(),
     audioOutput: createTestOutput(),
     audioSession: createTestSession(),
     billing: createLocalBilling(createTestStorage()),
     chance: createTestChance(),
-    clock: createTestClock(),
+    clock,
     device: createTestDevice(),
+    scheduler: createTestScheduler(clock),
     storage: createTestStorage(),
     ...overrides,
   };
