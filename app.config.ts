@@ -49,7 +49,8 @@ export default function describeApp({ projectRoot }: ConfigContext): ExpoConfig 
         monochromeImage: image('adaptive-monochrome'),
       },
     },
-    web: { output: 'single', favicon: image('favicon') },
+    // Expo resolves a relative favicon path against the working directory, not the project root.
+    web: { output: 'single', favicon: path.join(__dirname, 'assets/images/favicon.png') },
     plugins: [
       ['expo-router', { sitemap: false }],
       [

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import Head from 'expo-router/head';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { Adapters } from '@/ports/adapters';
@@ -16,7 +17,9 @@ export function startApp(adapters: Adapters): void {
   const launch = beginLaunch(adapters);
   registerRootComponent(() => (
     <AppRoot launch={launch}>
-      <ExpoRoot context={routes} />
+      <Head.Provider>
+        <ExpoRoot context={routes} />
+      </Head.Provider>
     </AppRoot>
   ));
 }
