@@ -1,6 +1,8 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const startRule = require('./tools/startRule.eslint');
+
 /** Imports point down this list. Folders on one line may import each other. */
 const LAYERS = [
   ['test', 'tools'],
@@ -27,6 +29,7 @@ const downwardOnly = LAYERS.slice(1).map((layer, index) => ({
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'android/', 'ios/', 'test-results/'] },
   expo,
+  startRule,
   {
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -46,6 +49,8 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Text comes from i18next, and a string outside <Text> throws on phones only.
+      'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }],
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -32,7 +32,6 @@ export function NightView(): ReactElement {
       <Sheet variant="full" title={t('player.night.title')} onDismiss={onRequestClose}>
         <StatusBar hidden />
         <View style={styles.ground}>
-          {' '}
           <Tappable aria-label={t('player.night.reveal')} onPress={reveal} style={styles.dark} />
         </View>
         <View style={[styles.content, { paddingBottom }]}>
