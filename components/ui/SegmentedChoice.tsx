@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { glassSurface, radius, space, themedStyles } from '@/theme';
 
 import { AppText } from './AppText';
-import { onKeys } from './keys';
 import { Tappable } from './Tappable';
+import { useRadioGroup } from './useRadioGroup';
 
 /** This much of the row is shared out evenly, and the rest goes to the longer labels. */
 const EVEN_PERCENT = 80;
@@ -28,35 +28,17 @@ export function SegmentedChoice<Value extends string>({
   style,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  const chosen = useRef<View>(null);
-  const [keyMoves, setKeyMoves] = useState(0);
-
-  // The focus follows a choice made by key, and stays where it is for any other change.
-  useEffect(() => {
-    if (keyMoves > 0) chosen.current?.focus();
-  }, [keyMoves]);
-
-  function moveTo(position: number): void {
-    onChange(options[(position + options.length) % options.length].value);
-    setKeyMoves(keyMoves + 1);
-  }
+  const values = options.map((option) => option.value);
+  const getRadioProps = useRadioGroup(values, value, onChange);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
-      {options.map((option, index) => {
+      {options.map((option) => {
         const isChosen = option.value === value;
         return (
           <Tappable
             key={option.value}
-            ref={isChosen ? chosen : undefined}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            {...onKeys({
-              ' ': () => moveTo(index),
-              ArrowLeft: () => moveTo(index - 1),
-              ArrowRight: () => moveTo(index + 1),
-            })}
+            {...getRadioProps(option.value)}
             style={[styles.segment, { minWidth: `${EVEN_PERCENT / options.length}%` }]}
           >
             <View collapsable={false} style={[styles.pill, isChosen && styles.chosen]}>

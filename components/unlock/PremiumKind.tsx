@@ -37,7 +37,7 @@ export function PremiumKind({ category }: { category: Category }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  kind: { gap: space.x2, paddingHorizontal: space.x1, paddingTop: space.x1 },
+  kind: { gap: space.x2, paddingHorizontal: space.x1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.x3 },
   line: { flex: 1, height: StyleSheet.hairlineWidth },
   sounds: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.x2 },

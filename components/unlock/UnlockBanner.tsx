@@ -17,8 +17,7 @@ export function UnlockBanner(): ReactElement {
   const { t } = useTranslation();
   return (
     <PaletteProvider theme="dark">
-      {/* The sheet's body has no control, so this is where a keyboard takes hold to scroll it. */}
-      <View tabIndex={0} style={styles.banner}>
+      <View style={styles.banner}>
         <View style={styles.panels}>
           {PANELS.map((kind) => (
             <View key={kind} style={styles.panel}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadingPane } from '@/components/ui/ReadingPane';
 import { Sheet } from '@/components/ui/Sheet';
 import { CATEGORIES } from '@/types/sound';
 
@@ -12,10 +13,12 @@ export function UnlockSheet(): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={t('unlock.title')} subtitle={t('unlock.terms')} footer={<CheckoutButtons />}>
-      <UnlockBanner />
-      {CATEGORIES.map((category) => (
-        <PremiumKind key={category} category={category} />
-      ))}
+      <ReadingPane>
+        <UnlockBanner />
+        {CATEGORIES.map((category) => (
+          <PremiumKind key={category} category={category} />
+        ))}
+      </ReadingPane>
     </Sheet>
   );
 }
