@@ -22,16 +22,16 @@ export function nameProblem(typed: string): NameProblem | null {
   return shortenName(name) === name ? null : 'tooLong';
 }
 
-/** Upper case first, so that "ß" and "SS" meet. */
-function caseless(name: string): string {
+/** Uppercases first, so that "ß" and "SS" compare equal. */
+export function foldCase(name: string): string {
   return name.toUpperCase().toLowerCase();
 }
 
 /** Adds " 2", then " 3", until the name differs from all others in more than case. */
 export function uniqueName(name: string, others: string[]): string {
-  const taken = new Set(others.map(caseless));
+  const taken = new Set(others.map(foldCase));
   let candidate = name;
-  for (let count = 2; taken.has(caseless(candidate)); count++) {
+  for (let count = 2; taken.has(foldCase(candidate)); count++) {
     const suffix = ` ${count}`;
     candidate = shortenName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
   }

@@ -8,8 +8,8 @@ export const MAX_SPACING_SEC = 120;
 export const FULL_VOLUME = 100;
 
 export const volumeSchema = z.int().min(0).max(FULL_VOLUME);
-const coordinateSchema = z.number().min(-1).max(1);
-const spacingSchema = z.int().min(0).max(MAX_SPACING_SEC);
+export const coordinateSchema = z.number().min(-1).max(1);
+export const spacingSchema = z.int().min(0).max(MAX_SPACING_SEC);
 
 const mixLayerSchema = z
   .object({
@@ -29,10 +29,11 @@ export type MixLayer = z.infer<typeof mixLayerSchema>;
 export type Position = Pick<MixLayer, 'x' | 'y'>;
 export type LayerChange = Partial<Omit<MixLayer, 'id' | 'soundRef'>>;
 
-export const layersSchema = z
-  .array(mixLayerSchema)
-  .max(MAX_LAYERS)
-  .refine((layers) => new Set(layers.map((layer) => layer.soundRef.id)).size === layers.length);
+export function hasUniqueSounds(layers: Pick<MixLayer, 'soundRef'>[]): boolean {
+  return new Set(layers.map((layer) => layer.soundRef.id)).size === layers.length;
+}
+
+export const layersSchema = z.array(mixLayerSchema).max(MAX_LAYERS).refine(hasUniqueSounds);
 
 export const mixSchema = stampedSchema.extend({
   id: z.uuid(),

@@ -1,4 +1,6 @@
-import type { MixLayer } from '@/types/mix';
+import { live } from '@/rules/stamps';
+import type { Mix, MixLayer } from '@/types/mix';
+import type { Snapshot } from '@/types/snapshot';
 import type { SoundRef } from '@/types/sound';
 import type { UserSound } from '@/types/userSound';
 
@@ -12,4 +14,14 @@ export function canTravel({ kind, id }: SoundRef, userSounds: UserSounds): boole
 /** A mix with a recording or an import in it stays on its device. */
 export function isSyncEligible(layers: MixLayer[], userSounds: UserSounds): boolean {
   return layers.every((layer) => canTravel(layer.soundRef, userSounds));
+}
+
+/** False for an absent or deleted `mix`. */
+export function isDeviceOnly(mix: Mix | undefined, userSounds: UserSounds): boolean {
+  return !isSyncEligible(live(mix)?.layers ?? [], userSounds);
+}
+
+/** Whether the reference is to a bundled sound or to an entry in `links`. */
+export function isResolvable({ kind, id }: SoundRef, links: Snapshot['links']): boolean {
+  return kind === 'bundled' || id in links;
 }
