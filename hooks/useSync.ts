@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 
 import { live } from '@/rules/stamps';
+import type { Sync } from '@/services/sync/sync';
+import type { SyncStatus } from '@/stores/sync';
 import type { Mix } from '@/types/mix';
 
 import { useApp } from './useApp';
@@ -13,4 +15,12 @@ export function useIsSyncOn(): boolean {
 export function useIsSynced({ id, updatedAt }: Mix): boolean {
   const { syncProgress } = useApp().stores;
   return useStore(syncProgress, (sync) => live(sync.mixesInCloud[id])?.updatedAt === updatedAt);
+}
+
+/** Null on a platform with no private cloud. */
+export function useSync(): (Sync & { isEnabled: boolean; status: SyncStatus }) | null {
+  const { services, stores } = useApp();
+  const isEnabled = useIsSyncOn();
+  const status = useStore(stores.syncProgress, (progress) => progress.status);
+  return services.sync && { ...services.sync, isEnabled, status };
 }

@@ -3,6 +3,7 @@ import type { Adapters } from '@/ports/adapters';
 import { createAudioOutput } from './audio/audioOutput';
 import { systemChance } from './chance';
 import { systemClock } from './clock';
+import { createPrivateCloud } from './cloud/privateCloud';
 import { createDevice } from './device';
 import { createScheduler } from './reminders/scheduler';
 import { createAudioSession } from './session/audioSession';
@@ -18,5 +19,6 @@ export function createDeviceAdapters(): Omit<Adapters, 'analytics' | 'billing'> 
     device: createDevice(),
     scheduler: createScheduler(systemClock),
     storage: deviceStorage,
+    syncStore: createPrivateCloud(),
   };
 }

@@ -7,6 +7,7 @@ import type { Clock } from './clock';
 import type { Device } from './device';
 import type { KeyValueStore } from './keyValueStore';
 import type { Scheduler } from './scheduler';
+import type { SyncStore } from './syncStore';
 
 /** Everything that the app needs from outside itself. An entry point, or a test, hands it in. */
 export interface Adapters {
@@ -19,4 +20,6 @@ export interface Adapters {
   device: Device;
   scheduler: Scheduler;
   storage: KeyValueStore;
+  /** Null on a platform with no private cloud. */
+  syncStore: SyncStore | null;
 }

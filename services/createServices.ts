@@ -9,11 +9,15 @@ import { createPlayback, type Playback } from './playback/playback';
 import { answerSystemEvents } from './playback/systemEvents';
 import { handleNotificationTaps } from './reminders/notificationTaps';
 import { createReminders, type Reminders } from './reminders/reminders';
+import { type Appearance, createAppearance } from './settings/appearance';
+import { createUsage, type Usage } from './settings/usage';
+import { createSync, type Sync } from './sync/sync';
 import { createTapGate, type TapGate } from './tap/gate';
 import { createSleepTimer, type SleepTimerControl } from './timer/sleepTimer';
 import { createUnlock, type Unlock } from './unlock/unlock';
 
 export interface Services {
+  appearance: Appearance;
   draft: DraftEditor;
   favorites: Favorites;
   gate: TapGate;
@@ -21,7 +25,9 @@ export interface Services {
   playback: Playback;
   reminders: Reminders;
   sleepTimer: SleepTimerControl;
+  sync: Sync | null;
   unlock: Unlock;
+  usage: Usage;
 }
 
 export function createServices(core: Core, audioOutput: AudioOutput): Services {
@@ -33,6 +39,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
   handleNotificationTaps(core, gate, playback);
 
   return {
+    appearance: createAppearance(core),
     draft,
     favorites: createFavorites(core),
     gate,
@@ -40,6 +47,8 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
     playback,
     reminders: createReminders(core),
     sleepTimer: createSleepTimer(core, speaker, playback),
+    sync: core.syncStore && createSync(core, core.syncStore),
     unlock: createUnlock(core),
+    usage: createUsage(core),
   };
 }

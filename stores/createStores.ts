@@ -23,7 +23,12 @@ import { createSchedulerStatusStore, type SchedulerStatus } from './schedulerSta
 import { createSettingsStore } from './settings';
 import { createSheetsStore, type Sheets } from './sheets';
 import { createSleepTimerStore, createTimerChoiceStore } from './sleepTimer';
-import { createSyncProgressStore, type SyncProgress } from './sync';
+import {
+  createSyncMetadataStore,
+  createSyncProgressStore,
+  type SyncMetadata,
+  type SyncProgress,
+} from './sync';
 
 export interface Stores {
   checkout: StoreApi<Checkout>;
@@ -43,6 +48,7 @@ export interface Stores {
   settings: StoreApi<Settings>;
   sheets: StoreApi<Sheets>;
   sleepTimer: StoreApi<SleepTimer>;
+  syncMetadata: StoreApi<SyncMetadata>;
   syncProgress: StoreApi<SyncProgress>;
   timerChoice: StoreApi<TimerChoice>;
   userSounds: Collection<UserSound>;
@@ -67,6 +73,7 @@ export function createStores(archive: Archive, t: TFunction): Stores {
     settings: createSettingsStore(archive),
     sheets: createSheetsStore(),
     sleepTimer: createSleepTimerStore(),
+    syncMetadata: createSyncMetadataStore(archive),
     syncProgress: createSyncProgressStore(),
     timerChoice: createTimerChoiceStore(archive),
     userSounds,

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Draft } from '@/types/draft';
 
 import type { BundledSound } from './library';
+import type { SyncOfferReason } from './sync';
 
 /** Each sheet, with what it needs to know. */
 export type SheetRequest =
@@ -11,6 +12,8 @@ export type SheetRequest =
   | { name: 'nowPlaying' }
   | { name: 'sleepTimer' }
   | { name: 'sound'; sound: BundledSound }
+  | { name: 'licenses' | 'privacy' | 'usageCounts' }
+  | { name: 'syncOffer'; reason: SyncOfferReason }
   | { name: 'unlock' };
 
 export interface StackedSheet {

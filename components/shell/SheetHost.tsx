@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { LicensesSheet } from '@/components/about/LicensesSheet';
+import { PrivacySheet } from '@/components/about/PrivacySheet';
 import { SoundSheet } from '@/components/library/SoundSheet';
 import { NightView } from '@/components/player/NightView';
 import { NowPlayingSheet } from '@/components/player/NowPlayingSheet';
+import { UsageCountsSheet } from '@/components/settings/UsageCountsSheet';
+import { SyncOfferSheet } from '@/components/sync/SyncOfferSheet';
 import { SleepTimerSheet } from '@/components/timer/SleepTimerSheet';
 import { SheetSlotContext } from '@/components/ui/SheetSlot';
 import { UnlockSheet } from '@/components/unlock/UnlockSheet';
@@ -26,6 +30,14 @@ function sheetFor(request: SheetRequest): ReactNode {
       return <SoundSheet sound={request.sound} />;
     case 'unlock':
       return <UnlockSheet />;
+    case 'licenses':
+      return <LicensesSheet />;
+    case 'privacy':
+      return <PrivacySheet />;
+    case 'syncOffer':
+      return <SyncOfferSheet reason={request.reason} />;
+    case 'usageCounts':
+      return <UsageCountsSheet />;
   }
 }
 

@@ -1,23 +1,29 @@
+import about from './about.json';
 import common from './common.json';
 import draft from './draft.json';
 import kinds from './kinds.json';
 import library from './library.json';
 import player from './player.json';
 import reminders from './reminders.json';
+import settings from './settings.json';
 import shell from './shell.json';
 import sounds from './sounds.json';
+import sync from './sync.json';
 import timer from './timer.json';
 import unlock from './unlock.json';
 
 export const en = {
+  about,
   common,
   draft,
   kinds,
   library,
   player,
   reminders,
+  settings,
   shell,
   sounds,
+  sync,
   timer,
   unlock,
 };

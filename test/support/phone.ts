@@ -11,6 +11,7 @@ import { createTestClock, settle } from '@/test/standIns/clock';
 import { createTestDevice } from '@/test/standIns/device';
 import { createTestScheduler } from '@/test/standIns/scheduler';
 import { createTestStorage } from '@/test/standIns/storage';
+import { createTestCloud } from '@/test/standIns/syncStore';
 
 import { bundled } from './records';
 
@@ -31,6 +32,7 @@ export function createPhone({ clock = createTestClock(), ...overrides } = {}) {
     device: createTestDevice(),
     scheduler: createTestScheduler(clock),
     storage: createTestStorage(),
+    syncStore: createTestCloud().connectDevice(),
     ...overrides,
   };
 

@@ -1,0 +1,4 @@
+/** A browser has no private cloud. */
+export function createPrivateCloud(): null {
+  return null;
+}
