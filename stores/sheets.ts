@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Draft } from '@/types/draft';
+import type { Reminder, ReminderError, ReminderTarget } from '@/types/reminder';
 
 import type { BundledSound } from './library';
 import type { SyncOfferReason } from './sync';
@@ -10,6 +11,13 @@ export type SheetRequest =
   | { name: 'missingLinks'; draft: Draft }
   | { name: 'night' }
   | { name: 'nowPlaying' }
+  | { name: 'reminderDiscard' }
+  | { name: 'reminderEditor'; reminder?: Reminder; error?: ReminderError }
+  | {
+      name: 'reminderTarget';
+      selected: ReminderTarget | null;
+      onSelect(target: ReminderTarget): void;
+    }
   | { name: 'sleepTimer' }
   | { name: 'sound'; sound: BundledSound }
   | { name: 'licenses' | 'privacy' | 'usageCounts' }

@@ -38,3 +38,7 @@ export const reminderSchema = timingSchema.and(
   }),
 );
 export type Reminder = z.infer<typeof reminderSchema>;
+
+/** Why a reminder was not saved. */
+export type ReminderError =
+  'noTarget' | 'noDays' | 'past' | 'tooMany' | 'denied' | 'permissionFailed';

@@ -6,6 +6,9 @@ import { PrivacySheet } from '@/components/about/PrivacySheet';
 import { SoundSheet } from '@/components/library/SoundSheet';
 import { NightView } from '@/components/player/NightView';
 import { NowPlayingSheet } from '@/components/player/NowPlayingSheet';
+import { DiscardReminderSheet } from '@/components/reminders/DiscardReminderSheet';
+import { ReminderEditorSheet } from '@/components/reminders/ReminderEditorSheet';
+import { TargetPickerSheet } from '@/components/reminders/TargetPickerSheet';
 import { UsageCountsSheet } from '@/components/settings/UsageCountsSheet';
 import { SyncOfferSheet } from '@/components/sync/SyncOfferSheet';
 import { SleepTimerSheet } from '@/components/timer/SleepTimerSheet';
@@ -24,6 +27,12 @@ function sheetFor(request: SheetRequest): ReactNode {
       return <NightView />;
     case 'nowPlaying':
       return <NowPlayingSheet />;
+    case 'reminderDiscard':
+      return <DiscardReminderSheet />;
+    case 'reminderEditor':
+      return <ReminderEditorSheet reminder={request.reminder} initialError={request.error} />;
+    case 'reminderTarget':
+      return <TargetPickerSheet selected={request.selected} onSelect={request.onSelect} />;
     case 'sleepTimer':
       return <SleepTimerSheet />;
     case 'sound':

@@ -1,15 +1,12 @@
 import { isWithinLimit, validateTiming } from '@/rules/reminders';
 import type { Core } from '@/services/core';
 import { removeRecord } from '@/stores/archive/archive';
-import type { Reminder, ReminderTarget, Timing } from '@/types/reminder';
+import type { Reminder, ReminderError, ReminderTarget, Timing } from '@/types/reminder';
 
 import { formatNextFiring } from './formatting';
 import { createReconciler, type Reconciler } from './reconciler';
 import { getTargetName } from './targets';
 import { watchTargets } from './targetWatcher';
-
-export type ReminderError =
-  'noTarget' | 'noDays' | 'past' | 'tooMany' | 'denied' | 'permissionFailed';
 
 export interface Reminders {
   /** Creates or replaces the reminder `id`, enabled. On an error, nothing is stored. */

@@ -4,23 +4,38 @@ import { soundKey } from '@/rules/soundKey';
 import { live } from '@/rules/stamps';
 import type { Core } from '@/services/core';
 import { describeSource, type SourceSummary } from '@/services/playback/describeSource';
-import type { Library } from '@/stores/library';
+import { type Library, withSounds } from '@/stores/library';
 import type { Mix } from '@/types/mix';
 import type { ReminderTarget } from '@/types/reminder';
 
-/** The display name and icon source of `target`, or null if it is deleted or failed to load. */
+export interface TargetSummary extends SourceSummary {
+  target: ReminderTarget;
+  isLocked: boolean;
+}
+
+/** The display data of `target`, or null if it is deleted or failed to load. */
 export function describeTarget(
   target: ReminderTarget,
   mixes: Record<string, Mix>,
   library: Library,
   t: TFunction,
-): SourceSummary | null {
+): TargetSummary | null {
   if (target.kind === 'mix') {
     const mix = live(mixes[target.id]);
-    return mix ? describeSource(mix, library, t) : null;
+    if (!mix) return null;
+    const layers = withSounds(mix.layers, library);
+    const isLocked = layers.some(({ sound }) => sound.availability === 'locked');
+    return { ...describeSource(mix, library, t), target, isLocked };
   }
-  const lead = library.get(soundKey(target));
-  return lead ? { title: lead.name, subtitle: t(`kinds.${lead.kind}.name`), lead } : null;
+  const sound = library.get(soundKey(target));
+  if (!sound) return null;
+  return {
+    target,
+    title: sound.name,
+    subtitle: t(`kinds.${sound.kind}.name`),
+    lead: sound,
+    isLocked: sound.availability === 'locked',
+  };
 }
 
 export function getTargetName({ stores, t }: Core, target: ReminderTarget): string | undefined {

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { PillButton } from '@/components/ui/PillButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCloseThen, useSheetSlot } from '@/components/ui/SheetSlot';
+import { useReminderForm } from '@/hooks/useReminderForm';
+import { useReminderCalendar, useScheduler } from '@/hooks/useReminders';
+import { useTargetSummary } from '@/hooks/useReminderTargets';
+import { useSheets } from '@/hooks/useSheets';
+import { getTiming } from '@/rules/reminderForm';
+import { formatNextFiring } from '@/services/reminders/formatting';
+import type { Reminder, ReminderError } from '@/types/reminder';
+
+import { SaveErrorNotice } from './SaveErrorNotice';
+import { TargetField } from './TargetField';
+import { TimingFields } from './TimingFields';
+
+interface Props {
+  /** Undefined creates a new reminder. */
+  reminder?: Reminder;
+  initialError?: ReminderError;
+}
+
+export function ReminderEditorSheet({ reminder, initialError }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { open } = useSheets();
+  const { isOpen, onRequestClose } = useSheetSlot();
+  const closeThen = useCloseThen();
+  const { delivery } = useScheduler();
+  const { now, region } = useReminderCalendar();
+  const form = useReminderForm(reminder, initialError);
+  const summary = useTargetSummary(form.values.target);
+  const when = formatNextFiring(getTiming(form.values), now, region, t);
+
+  async function submitForm(): Promise<void> {
+    // A second press during the closing animation would create a duplicate.
+    if (!isOpen) return;
+    if (await form.saveReminder()) onRequestClose();
+  }
+
+  const footer = (
+    <>
+      <SaveErrorNotice error={form.error} />
+      <PillButton label={t('common.save')} busy={form.isSaving} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t(reminder ? 'reminders.editor.editTitle' : 'reminders.editor.newTitle')}
+      subtitle={delivery.kind === 'whileOpen' ? t('reminders.whileOpen') : undefined}
+      footer={footer}
+      onDismiss={form.isDirty ? () => open({ name: 'reminderDiscard' }) : undefined}
+    >
+      <TargetField
+        label={t('reminders.editor.target')}
+        error={form.error === 'noTarget' ? t('reminders.errors.noTarget') : null}
+        summary={summary}
+        onChange={(target) => form.updateValues({ target })}
+      />
+      <TimingFields form={form} />
+      {when !== null && form.error === null && (
+        <InlineNotice icon="bell-outline" message={t('reminders.editor.preview', { when })} />
+      )}
+      {form.deleteReminder && (
+        <PillButton
+          compact
+          variant="plain"
+          icon="trash-can-outline"
+          label={t('reminders.editor.delete')}
+          onPress={closeThen(form.deleteReminder)}
+        />
+      )}
+    </Sheet>
+  );
+}
