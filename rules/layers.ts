@@ -3,7 +3,8 @@ import type { SoundRef } from '@/types/sound';
 import type { Seconds } from '@/types/units';
 
 import { clamp } from './numbers';
-import { clampToCircle, freeSpot } from './placement';
+import { findFreePosition } from './pad';
+import { clampToCircle } from './placement';
 import { soundKey } from './soundKey';
 
 /** The longest sound that can be Spaced. */
@@ -25,15 +26,15 @@ export function soloLayer(id: string, soundRef: SoundRef): MixLayer {
   };
 }
 
-/** A sound as it joins `others` in a mix. */
-export function addedLayer(
+/** The default layer for a `sound` that is added to `otherLayers`. */
+export function createAddedLayer(
   id: string,
   sound: { ref: SoundRef; isShort: boolean },
-  others: MixLayer[],
+  otherLayers: MixLayer[],
 ): MixLayer {
   return {
     ...soloLayer(id, sound.ref),
-    ...freeSpot(others),
+    ...findFreePosition(otherLayers),
     volume: ADDED_VOLUME,
     mode: sound.isShort ? 'spaced' : 'continuous',
   };
@@ -47,17 +48,37 @@ export function wholeVolume(volume: number): number {
   return clamp(Math.round(volume), 0, FULL_VOLUME);
 }
 
-/** Applies a change within the limits. The end of the spacing that moved pushes the other. */
-export function changeLayer(layer: MixLayer, change: LayerChange): MixLayer {
-  const next = { ...layer, ...change };
+export type Spacing = Pick<MixLayer, 'spacingMinSec' | 'spacingMaxSec'>;
+
+/** Keeps 0 ≤ min ≤ max ≤ `MAX_SPACING_SEC`. If the bounds cross, the changed one sets both. */
+export function changeSpacing(spacing: Spacing, change: Partial<Spacing>): Spacing {
+  const next = { ...spacing, ...change };
   const min = clamp(Math.round(next.spacingMinSec), 0, MAX_SPACING_SEC);
   const max = clamp(Math.round(next.spacingMaxSec), 0, MAX_SPACING_SEC);
-  const spacingMinSec = min === layer.spacingMinSec ? Math.min(min, max) : min;
+  const spacingMinSec = min === spacing.spacingMinSec ? Math.min(min, max) : min;
+  return { spacingMinSec, spacingMaxSec: Math.max(spacingMinSec, max) };
+}
+
+/** Applies `change`, with the position, volume and spacing clamped to their ranges. */
+export function changeLayer(layer: MixLayer, change: LayerChange): MixLayer {
+  const next = { ...layer, ...change };
   return {
     ...next,
     ...clampToCircle(next),
+    ...changeSpacing(layer, change),
     volume: wholeVolume(next.volume),
-    spacingMinSec,
-    spacingMaxSec: Math.max(spacingMinSec, max),
   };
+}
+
+const LAYER_SETTINGS = ['volume', 'x', 'y', 'mode', 'spacingMinSec', 'spacingMaxSec'] as const;
+
+/** Whether both lists have the same sounds with the same settings, in order. Ids are ignored. */
+export function hasSameLayers(layers: MixLayer[], otherLayers: MixLayer[]): boolean {
+  const isEqual = (layer: MixLayer, other: MixLayer): boolean =>
+    soundKey(layer.soundRef) === soundKey(other.soundRef) &&
+    LAYER_SETTINGS.every((setting) => layer[setting] === other[setting]);
+  return (
+    layers.length === otherLayers.length &&
+    layers.every((layer, index) => isEqual(layer, otherLayers[index]))
+  );
 }

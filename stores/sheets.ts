@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Draft } from '@/types/draft';
 import type { Reminder, ReminderError, ReminderTarget } from '@/types/reminder';
+import type { Mix } from '@/types/mix';
 
 import type { BundledSound } from './library';
 import type { SyncOfferReason } from './sync';
@@ -9,6 +10,7 @@ import type { SyncOfferReason } from './sync';
 /** Each sheet, with what it needs to know. */
 export type SheetRequest =
   | { name: 'missingLinks'; draft: Draft }
+  | MixSheetRequest
   | { name: 'night' }
   | { name: 'nowPlaying' }
   | { name: 'reminderDiscard' }
@@ -23,6 +25,12 @@ export type SheetRequest =
   | { name: 'licenses' | 'privacy' | 'usageCounts' }
   | { name: 'syncOffer'; reason: SyncOfferReason }
   | { name: 'unlock' };
+
+type MixSheetRequest =
+  | { name: 'addSound' | 'discardMixName' | 'mixerMenu' | 'unsyncMix' }
+  | { name: 'deleteMix' | 'mixMenu'; mix: Mix }
+  | { name: 'layerSettings'; layerId: string }
+  | { name: 'mixName'; mix: Mix | null };
 
 export interface StackedSheet {
   id: number;

@@ -10,6 +10,7 @@ const TAP_SOURCES = [
 /** The only components that may call `useTap`. */
 const PLAY_CONTROLS = [
   'components/library/SoundTile.tsx',
+  'components/mixes/MixCard.tsx',
   'components/own/MissingLinksSheet.tsx',
   'components/own/PreviewPlayer.tsx',
   'components/player/MainPlayButton.tsx',

@@ -1,16 +1,22 @@
-import { memo, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { soundKey } from '@/rules/soundKey';
+import type { LibrarySound } from '@/stores/library';
 import { space } from '@/theme';
 
 import { type GridRow, HEADING_SCALE_LIMIT, TILE_GAP } from './gridPlan';
 import { SoundTile } from './SoundTile';
 
-/** One row of the Library: a kind's heading, or some of its tiles. */
-export const GridLine = memo(function GridLine({ row }: { row: GridRow }): ReactElement {
+interface Props {
+  row: GridRow;
+  Tile?: ComponentType<{ sound: LibrarySound }>;
+}
+
+/** One row of a grid of sounds: a kind's heading, or a `Tile` for each of the row's sounds. */
+export const GridLine = memo(function GridLine({ row, Tile = SoundTile }: Props): ReactElement {
   const { t } = useTranslation();
 
   if (row.type === 'heading') {
@@ -35,7 +41,7 @@ export const GridLine = memo(function GridLine({ row }: { row: GridRow }): React
     <View style={[styles.tiles, { height: row.length }]}>
       {row.sounds.map((sound) => (
         <View key={soundKey(sound.ref)} style={[styles.cell, { width: `${100 / row.columns}%` }]}>
-          <SoundTile sound={sound} />
+          <Tile sound={sound} />
         </View>
       ))}
     </View>

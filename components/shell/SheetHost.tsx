@@ -4,6 +4,14 @@ import { useStore } from 'zustand';
 import { LicensesSheet } from '@/components/about/LicensesSheet';
 import { PrivacySheet } from '@/components/about/PrivacySheet';
 import { SoundSheet } from '@/components/library/SoundSheet';
+import { AddSoundSheet } from '@/components/mixer/AddSoundSheet';
+import { LayerSettingsSheet } from '@/components/mixer/LayerSettingsSheet';
+import { MixerMenuSheet } from '@/components/mixer/MixerMenuSheet';
+import { DeleteMixSheet } from '@/components/mixes/DeleteMixSheet';
+import { DiscardMixNameSheet } from '@/components/mixes/DiscardMixNameSheet';
+import { MixMenuSheet } from '@/components/mixes/MixMenuSheet';
+import { MixNameSheet } from '@/components/mixes/MixNameSheet';
+import { UnsyncMixSheet } from '@/components/mixes/UnsyncMixSheet';
 import { NightView } from '@/components/player/NightView';
 import { NowPlayingSheet } from '@/components/player/NowPlayingSheet';
 import { DiscardReminderSheet } from '@/components/reminders/DiscardReminderSheet';
@@ -25,6 +33,22 @@ function sheetFor(request: SheetRequest): ReactNode {
       return null;
     case 'night':
       return <NightView />;
+    case 'addSound':
+      return <AddSoundSheet />;
+    case 'deleteMix':
+      return <DeleteMixSheet mix={request.mix} />;
+    case 'discardMixName':
+      return <DiscardMixNameSheet />;
+    case 'layerSettings':
+      return <LayerSettingsSheet layerId={request.layerId} />;
+    case 'mixerMenu':
+      return <MixerMenuSheet />;
+    case 'mixMenu':
+      return <MixMenuSheet mix={request.mix} />;
+    case 'mixName':
+      return <MixNameSheet mix={request.mix} />;
+    case 'unsyncMix':
+      return <UnsyncMixSheet />;
     case 'nowPlaying':
       return <NowPlayingSheet />;
     case 'reminderDiscard':

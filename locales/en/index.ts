@@ -3,6 +3,8 @@ import common from './common.json';
 import draft from './draft.json';
 import kinds from './kinds.json';
 import library from './library.json';
+import mixer from './mixer.json';
+import mixes from './mixes.json';
 import player from './player.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
@@ -18,6 +20,8 @@ export const en = {
   draft,
   kinds,
   library,
+  mixer,
+  mixes,
   player,
   reminders,
   settings,

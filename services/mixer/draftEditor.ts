@@ -1,17 +1,22 @@
 import { hasUnsavedWork } from '@/rules/drafts';
-import { addedLayer, changeLayer, usesSound } from '@/rules/layers';
+import { changeLayer, createAddedLayer, hasSameLayers, usesSound } from '@/rules/layers';
 import { soundKey } from '@/rules/soundKey';
 import { live } from '@/rules/stamps';
 import type { Core } from '@/services/core';
 import type { LibrarySound } from '@/stores/library';
+import type { Message } from '@/stores/messages';
 import type { Draft } from '@/types/draft';
-import { type LayerChange, MAX_LAYERS, type Mix, type MixLayer } from '@/types/mix';
+import { type LayerChange, MAX_LAYERS, type MixLayer } from '@/types/mix';
+import type { SoundRef } from '@/types/sound';
+
+import { followSavedMixes } from './followSavedMixes';
 
 /** Edits the draft. Playback follows it if it is playing, and nothing here starts sound. */
 export interface DraftEditor {
   /** Makes `next` the draft. Unsaved work that it displaces is kept, and Undo is offered. */
   replace(next: Draft): void;
   restoreDisplaced(): void;
+  /** Deletes the displaced draft, and offers Undo. */
   discardDisplaced(): void;
   /** Returns whether it was added. If not, the listener has been told why. */
   addSound(sound: LibrarySound): boolean;
@@ -19,85 +24,88 @@ export interface DraftEditor {
   removeLayer(id: string): void;
 }
 
-/** A draft takes its mix's new name, and outlives its mix as unsaved work. */
-function followMix(draft: Draft, mixes: Record<string, Mix>): Draft {
-  if (draft.mixId === null) return draft;
-  const mix = live(mixes[draft.mixId]);
-  if (!mix) return { ...draft, mixId: null, isEdited: true };
-  return mix.name === draft.name ? draft : { ...draft, name: mix.name };
-}
-
 export function createDraftEditor({ chance, stores, say, t }: Core): DraftEditor {
-  const { drafts, library, mixes, sheets } = stores;
-  const layers = (): MixLayer[] => drafts.getState().current.layers;
+  const { drafts, library, messages, mixes, sheets } = stores;
+  const getLayers = (): MixLayer[] => drafts.getState().current.layers;
+  const getSoundName = (ref: SoundRef): string =>
+    library.getState().get(soundKey(ref))?.name ?? t('draft.unknownSound');
+  /** Its Undo applies to the current draft only, so `replace` dismisses it. */
+  let removalMessage: Message | null = null;
 
-  mixes.subscribe((all) =>
-    drafts.setState(({ current, displaced }) => ({
-      current: followMix(current, all),
-      displaced: displaced && followMix(displaced, all),
-    })),
-  );
+  followSavedMixes(stores);
 
-  function setLayers(next: MixLayer[]): void {
-    drafts.setState(({ current }) => ({ current: { ...current, layers: next, isEdited: true } }));
+  function setLayers(layers: MixLayer[]): void {
+    const { current } = drafts.getState();
+    if (hasSameLayers(layers, current.layers)) return;
+    const mix = current.mixId === null ? undefined : live(mixes.getState()[current.mixId]);
+    const isEdited = !mix || !hasSameLayers(layers, mix.layers);
+    drafts.setState({ current: { ...current, layers, isEdited } });
   }
 
-  function refusal({ ref, name, availability }: LibrarySound): string | null {
-    if (usesSound(layers(), ref)) return t('draft.alreadyIn', { name });
-    if (layers().length >= MAX_LAYERS) return t('draft.full', { count: MAX_LAYERS });
-    return availability === 'ready' ? null : t('draft.notHere', { name });
+  /** Returns false, with a message, if the draft is full or already has the layer's sound. */
+  function insertLayer(layer: MixLayer, index: number): boolean {
+    const layers = getLayers();
+    if (usesSound(layers, layer.soundRef)) {
+      say(t('draft.alreadyIn', { name: getSoundName(layer.soundRef) }));
+      return false;
+    }
+    if (layers.length >= MAX_LAYERS) {
+      say(t('draft.full', { count: MAX_LAYERS }));
+      return false;
+    }
+    setLayers([...layers.slice(0, index), layer, ...layers.slice(index)]);
+    return true;
   }
 
-  function replace(next: Draft): void {
+  function replaceDraft(next: Draft): void {
     const { current, displaced } = drafts.getState();
     const isKept = hasUnsavedWork(current);
+    if (messages.getState().current === removalMessage) messages.getState().dismiss();
     drafts.setState({ current: next, displaced: isKept ? current : displaced });
     if (isKept) say(t('draft.displaced'), restoreDisplaced);
   }
 
-  function discardDisplaced(): void {
-    drafts.setState({ displaced: null });
-  }
-
   function restoreDisplaced(): void {
     const { displaced } = drafts.getState();
-    discardDisplaced();
-    if (displaced) replace(displaced);
+    if (!displaced) return;
+    messages.getState().dismiss();
+    drafts.setState({ displaced: null });
+    replaceDraft(displaced);
   }
 
   return {
-    replace,
+    replace: replaceDraft,
     restoreDisplaced,
-    discardDisplaced,
+
+    discardDisplaced() {
+      const { displaced } = drafts.getState();
+      drafts.setState({ displaced: null });
+      say(t('draft.discarded'), () => drafts.setState({ displaced }));
+    },
 
     addSound(sound) {
-      if (sound.availability === 'locked') {
-        sheets.getState().open({ name: 'unlock' });
-        return false;
+      const layers = getLayers();
+      if (sound.availability === 'ready') {
+        return insertLayer(createAddedLayer(chance.uuid(), sound, layers), layers.length);
       }
-      const reason = refusal(sound);
-      if (reason) say(reason);
-      else setLayers([...layers(), addedLayer(chance.uuid(), sound, layers())]);
-      return !reason;
+      if (sound.availability === 'locked') sheets.getState().open({ name: 'unlock' });
+      else say(t('draft.notHere', { name: sound.name }));
+      return false;
     },
 
     changeLayer(id, change) {
-      setLayers(layers().map((layer) => (layer.id === id ? changeLayer(layer, change) : layer)));
+      setLayers(getLayers().map((layer) => (layer.id === id ? changeLayer(layer, change) : layer)));
     },
 
     removeLayer(id) {
-      const index = layers().findIndex((layer) => layer.id === id);
+      const layers = getLayers();
+      const index = layers.findIndex((layer) => layer.id === id);
       if (index < 0) return;
-      const removed = layers()[index];
-      const soundOf = (): LibrarySound | undefined =>
-        library.getState().get(soundKey(removed.soundRef));
-      setLayers(layers().filter((layer) => layer !== removed));
-
-      say(t('draft.removed', { name: soundOf()?.name ?? t('draft.unknownSound') }), () => {
-        const hasRoom = layers().length < MAX_LAYERS && !usesSound(layers(), removed.soundRef);
-        if (!hasRoom || !soundOf()) return;
-        setLayers([...layers().slice(0, index), removed, ...layers().slice(index)]);
-      });
+      const removedLayer = layers[index];
+      setLayers(layers.filter((layer) => layer !== removedLayer));
+      const name = getSoundName(removedLayer.soundRef);
+      say(t('draft.removed', { name }), () => insertLayer(removedLayer, index));
+      removalMessage = messages.getState().current;
     },
   };
 }

@@ -1,11 +1,12 @@
 import { draftOfMix } from '@/rules/drafts';
 import { nameProblem, tidyName, uniqueName } from '@/rules/names';
 import { allLive, live, markDeleted, markEdited } from '@/rules/stamps';
+import { isSyncEligible } from '@/rules/sync/eligibility';
 import type { Core } from '@/services/core';
 import type { Mix, MixLayer } from '@/types/mix';
 import { NEVER_EDITED } from '@/types/stamp';
 
-/** Each returns the mix as it was saved, or null if the name is bad or the mix has gone. */
+/** A write returns the stored mix, or null if the name is invalid or the mix is deleted. */
 export interface SavedMixes {
   /** Writes the draft over the mix that it was opened from. */
   saveDraft(): Mix | null;
@@ -13,52 +14,74 @@ export interface SavedMixes {
   rename(id: string, name: string): Mix | null;
   duplicate(id: string): Mix | null;
   remove(id: string): void;
+  /** The name that saving would store: tidied, and unique among the mixes other than `mixId`. */
+  resolveName(name: string, mixId?: string): string;
+  /** Whether `saveDraft` would make a synced mix device-only, which deletes it on other devices. */
+  isSyncLostOnSave(): boolean;
 }
 
 export function createSavedMixes({ chance, clock, stores }: Core): SavedMixes {
-  const { drafts, mixes } = stores;
-  const find = (id: string | null): Mix | undefined =>
+  const { drafts, mixes, settings, userSounds } = stores;
+  const findMix = (id: string | null): Mix | undefined =>
     id ? live(mixes.getState()[id]) : undefined;
 
-  function put(mix: Mix): Mix | null {
-    if (nameProblem(mix.name)) return null;
-    const others = allLive(mixes.getState()).filter((other) => other.id !== mix.id);
-    const name = uniqueName(
-      tidyName(mix.name),
-      others.map((other) => other.name),
+  function resolveName(name: string, mixId?: string): string {
+    const otherMixes = allLive(mixes.getState()).filter(({ id }) => id !== mixId);
+    return uniqueName(
+      tidyName(name),
+      otherMixes.map((mix) => mix.name),
     );
-    const saved = markEdited({ ...mix, name }, clock.now());
+  }
+
+  function writeMix(mix: Mix): Mix | null {
+    if (nameProblem(mix.name)) return null;
+    const saved = markEdited({ ...mix, name: resolveName(mix.name, mix.id) }, clock.now());
     mixes.setState({ [saved.id]: saved });
     return saved;
   }
 
-  function putNew(name: string, layers: MixLayer[]): Mix | null {
+  function createMix(name: string, layers: MixLayer[]): Mix | null {
     const id = chance.uuid();
-    return put({ id, name, layers, isStarter: false, updatedAt: NEVER_EDITED, deletedAt: null });
+    return writeMix({
+      id,
+      name,
+      layers,
+      isStarter: false,
+      updatedAt: NEVER_EDITED,
+      deletedAt: null,
+    });
   }
 
-  function adopt(saved: Mix | null): Mix | null {
+  function openAsDraft(saved: Mix | null): Mix | null {
     if (saved) drafts.setState({ current: draftOfMix(saved) });
     return saved;
   }
 
   return {
+    resolveName,
+    isSyncLostOnSave() {
+      const { mixId, layers } = drafts.getState().current;
+      const mix = findMix(mixId);
+      if (!mix || !settings.getState().syncEnabled) return false;
+      const sounds = userSounds.getState();
+      return isSyncEligible(mix.layers, sounds) && !isSyncEligible(layers, sounds);
+    },
     saveDraft() {
       const { mixId, layers } = drafts.getState().current;
-      const mix = find(mixId);
-      return mix ? adopt(put({ ...mix, layers })) : null;
+      const mix = findMix(mixId);
+      return mix ? openAsDraft(writeMix({ ...mix, layers })) : null;
     },
-    saveDraftAs: (name) => adopt(putNew(name, drafts.getState().current.layers)),
+    saveDraftAs: (name) => openAsDraft(createMix(name, drafts.getState().current.layers)),
     rename(id, name) {
-      const mix = find(id);
-      return mix ? put({ ...mix, name }) : null;
+      const mix = findMix(id);
+      return mix ? writeMix({ ...mix, name }) : null;
     },
     duplicate(id) {
-      const mix = find(id);
-      return mix ? putNew(mix.name, mix.layers) : null;
+      const mix = findMix(id);
+      return mix ? createMix(mix.name, mix.layers) : null;
     },
     remove(id) {
-      const mix = find(id);
+      const mix = findMix(id);
       if (mix) mixes.setState({ [id]: markDeleted({ ...mix, layers: [] }, clock.now()) });
     },
   };

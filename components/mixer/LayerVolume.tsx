@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ValueSlider } from '@/components/ui/ValueSlider';
+import type { EditableLayer } from '@/hooks/useLayer';
+import { space, usePalette } from '@/theme';
+
+import { LayerBadge } from './LayerBadge';
+
+/** A layer's icon and name, with its volume slider. */
+export function LayerVolume({ layer }: { layer: EditableLayer }): ReactElement {
+  const { t } = useTranslation();
+  const { kinds } = usePalette();
+  const { sound } = layer;
+
+  return (
+    <View style={styles.row}>
+      <LayerBadge sound={sound} />
+      <View style={styles.fill}>
+        <View style={styles.heading}>
+          <AppText variant="strong" style={styles.name}>
+            {sound.name}
+          </AppText>
+          <AppText aria-hidden variant="detail" tone="quiet" style={styles.value}>
+            {layer.volume}
+          </AppText>
+        </View>
+        {sound.availability !== 'ready' && (
+          <AppText variant="detail" tone="caution">
+            {t(`mixer.unavailable.${sound.availability}`)}
+          </AppText>
+        )}
+        <ValueSlider
+          label={t('mixer.volume', { name: sound.name })}
+          value={layer.volume}
+          tint={kinds[sound.kind]}
+          onChange={(volume) => layer.applyChange({ volume })}
+          style={styles.slider}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.x3,
+  },
+  fill: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: space.x2,
+  },
+  name: { flexShrink: 1 },
+  value: { fontVariant: ['tabular-nums'] },
+  // The touch target is much taller than the track, so it may overlap the heading.
+  slider: { marginTop: -space.x2 },
+});

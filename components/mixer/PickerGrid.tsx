@@ -1,0 +1,49 @@
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { memo, type ReactElement, useMemo, useRef } from 'react';
+import { type FlatList, type ListRenderItem, useWindowDimensions } from 'react-native';
+
+import { GridLine } from '@/components/library/GridLine';
+import { type GridRow, planGrid } from '@/components/library/gridPlan';
+import { KindRail } from '@/components/library/KindRail';
+import { useSectionScroll } from '@/components/library/useSectionScroll';
+import type { KindSection } from '@/services/library/sections';
+import { size, space } from '@/theme';
+
+import { PickerTile } from './PickerTile';
+
+const INITIAL_ROW_COUNT = 7;
+
+const renderRow: ListRenderItem<GridRow> = ({ item }) => <GridLine row={item} Tile={PickerTile} />;
+
+interface Props {
+  sections: KindSection[];
+}
+
+/** The Library's grid and rail at a sheet's width, with tiles that add a layer. */
+export const PickerGrid = memo(function PickerGrid({ sections }: Props): ReactElement {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(windowWidth, size.sheetWidth) - 2 * space.side;
+  const rows = useMemo(
+    () => planGrid(sections, { width, fontScale }),
+    [fontScale, sections, width],
+  );
+  const listRef = useRef<FlatList<GridRow> & BottomSheetFlatListMethods>(null);
+  const { current, jumpTo, follow } = useSectionScroll(listRef, rows);
+
+  return (
+    <>
+      <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
+      <BottomSheetFlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        getItemLayout={(_, index) => ({ ...rows[index], index })}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        // @ts-expect-error The library's useScrollHandler calls onScroll, but its types omit it.
+        onScroll={follow}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
+  );
+});

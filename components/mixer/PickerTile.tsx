@@ -1,0 +1,72 @@
+import { memo, type ReactElement, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { useLayerToggle } from '@/hooks/useLayerToggle';
+import type { LibrarySound } from '@/stores/library';
+import { glassSurface, radius, space, themedStyles, usePalette, wash } from '@/theme';
+
+interface Props {
+  sound: LibrarySound;
+}
+
+/** A toggle button that adds its sound to the draft, or removes it. */
+export const PickerTile = memo(function PickerTile({ sound }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const statusId = useId();
+  const { isInMix, toggleLayer } = useLayerToggle(sound);
+  const tint = palette.kinds[sound.kind];
+  const { availability } = sound;
+  const status = availability === 'ready' ? undefined : t(`mixer.unavailable.${availability}`);
+
+  return (
+    <Tappable
+      aria-label={sound.name}
+      aria-pressed={isInMix}
+      accessibilityState={{ selected: isInMix }}
+      accessibilityHint={status}
+      aria-describedby={status && statusId}
+      onPress={toggleLayer}
+      style={[styles.tile, isInMix && { backgroundColor: wash(tint), borderColor: tint }]}
+    >
+      <Icon name={sound.icon} size={34} color={tint} />
+      <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>
+        {sound.name}
+      </AppText>
+      {availability === 'locked' && (
+        <View id={statusId} role="img" aria-label={status} style={styles.lock}>
+          <Icon name="lock" size={16} color={palette.quiet} />
+        </View>
+      )}
+      {status && availability !== 'locked' && (
+        <AppText id={statusId} variant="detail" tone="caution" align="center">
+          {status}
+        </AppText>
+      )}
+      <View style={styles.toggle}>
+        {isInMix && <Icon name="check-circle" size={20} color={tint} />}
+        {!isInMix && !status && <Icon name="plus" size={20} color={palette.quiet} />}
+      </View>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    ...glassSurface(palette),
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.x1,
+    paddingTop: space.x3,
+    borderRadius: radius.medium,
+  },
+  name: { maxWidth: '100%', marginTop: 6 },
+  lock: { position: 'absolute', top: 12, left: 12 },
+  toggle: { position: 'absolute', top: 10, right: 10 },
+}));

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { MenuBody } from '@/components/ui/MenuBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMixCard } from '@/hooks/useMixCard';
+import type { Mix } from '@/types/mix';
+
+import { useMixActions } from './useMixActions';
+
+export function MixMenuSheet({ mix }: { mix: Mix }): ReactElement {
+  const { sounds } = useMixCard(mix);
+  const actions = useMixActions(mix);
+  return (
+    <Sheet title={mix.name} subtitle={sounds.map(({ name }) => name).join(' · ')}>
+      <MenuBody items={actions} />
+    </Sheet>
+  );
+}
