@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Draft } from '@/types/draft';
-import type { Reminder, ReminderError, ReminderTarget } from '@/types/reminder';
 import type { Mix } from '@/types/mix';
+import type { Reminder, ReminderError, ReminderTarget } from '@/types/reminder';
 
 import type { BundledSound } from './library';
 import type { SyncOfferReason } from './sync';

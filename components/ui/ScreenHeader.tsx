@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { size, space } from '@/theme';
+import { size, space, type TextVariant } from '@/theme';
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -12,6 +12,12 @@ import type { PressHandler } from './Tappable';
 const TITLE_SCALE_LIMIT = 1.4;
 /** With less of the window's width than this for each character, the title is set smaller. */
 const POINTS_PER_CHARACTER = 27;
+
+/** `widthRatio` is the width that the title needs over the window's. */
+function getTitleVariant(widthRatio: number): TextVariant {
+  if (widthRatio <= 1) return 'title';
+  return widthRatio <= 2 ? 'section' : 'name';
+}
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,7 +36,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const variant = title.length * POINTS_PER_CHARACTER * fontScale > width ? 'section' : 'title';
+  const variant = getTitleVariant((title.length * POINTS_PER_CHARACTER * fontScale) / width);
 
   return (
     <View style={styles.header}>

@@ -72,6 +72,8 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
           topInset={isFull ? 0 : insets.top + space.x6}
           enableDynamicSizing={false}
           enableOverDrag={false}
+          // Any other factor pads the sheet's bottom, which a browser scrolls to for a focused input.
+          overDragResistanceFactor={0}
           enablePanDownToClose={!onDismiss}
           activeOffsetY={DRAG_SLOP}
           failOffsetX={DRAG_SLOP}
