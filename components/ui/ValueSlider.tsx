@@ -5,11 +5,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { knobSurface, radius, size, themedStyles, usePalette } from '@/theme';
 
-import { onKeys } from './keys';
+import { getSliderProps } from './sliderProps';
 import { snap, THUMB, useSliderDrag } from './useSliderDrag';
 
 const NUDGES_END_TO_END = 20;
-const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   /** The name that a screen reader says. */
@@ -67,34 +66,11 @@ export function ValueSlider({
     onChange?.(next);
     onCommit?.(next);
   }
-  const raise = (): void => jumpTo(value + nudge);
-  const lower = (): void => jumpTo(value - nudge);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        // VoiceOver offers its swipes only for this name of the role; a browser reads it as slider.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={Math.round(min)}
-        aria-valuemax={Math.round(max)}
-        aria-valuenow={Math.round(value)}
-        aria-valuetext={valueText}
-        aria-disabled={disabled}
-        tabIndex={disabled ? -1 : 0}
-        accessibilityActions={READER_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'increment' ? raise() : lower()
-        }
-        {...onKeys({
-          ArrowRight: raise,
-          ArrowUp: raise,
-          ArrowLeft: lower,
-          ArrowDown: lower,
-          Home: () => jumpTo(min),
-          End: () => jumpTo(max),
-        })}
+        {...getSliderProps({ label, value, valueText, min, max, step: nudge, disabled }, jumpTo)}
         onLayout={({ nativeEvent }) => travel.set(nativeEvent.layout.width - THUMB)}
         style={[styles.slider, disabled && styles.disabled, style]}
       >
