@@ -2,6 +2,7 @@ export type Seconds = number;
 export type Milliseconds = number;
 /** A count of samples a channel, at `SAMPLE_RATE`. */
 export type Frames = number;
+export type Bytes = number;
 export type Hertz = number;
 /** A factor on amplitude, where 1 leaves it as it is. */
 export type Gain = number;

@@ -17,3 +17,4 @@ export const userSoundSchema = stampedSchema.extend({
   createdAt: stampSchema,
 });
 export type UserSound = z.infer<typeof userSoundSchema>;
+export type Trim = Pick<UserSound, 'trimStartSec' | 'trimEndSec'>;

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { AudioSession, LockScreenCard, SessionEvent } from '@/ports/audioSession';
 
 import { artworkUri } from './artwork';
-import { silentWav } from './silentWav';
+import { createSilentWav } from './silentWav';
 
 /** The audio session in a browser: Media Session, with play and pause. */
 export function createAudioSession(): AudioSession {
@@ -15,7 +15,7 @@ export function createAudioSession(): AudioSession {
   // Chromium drops its controls when the audio context closes, which it does on every pause. A media
   // element keeps them, and this one holds only silence, so the browser can start nothing with it.
   const anchor = new Audio();
-  const silenceUrl = URL.createObjectURL(silentWav());
+  const silenceUrl = URL.createObjectURL(createSilentWav());
   anchor.loop = true;
   anchor.addEventListener('pause', () => {
     // The browser paused it, as it does for a Stop key.
