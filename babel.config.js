@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro transforms `import()`, but jest needs this plugin.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

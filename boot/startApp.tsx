@@ -15,11 +15,13 @@ export function startApp(adapters: Adapters): void {
   void preventAutoHideAsync();
   // Outside React, because Android unmounts the root while the process lives on.
   const launch = beginLaunch(adapters);
+  const { StreamHost } = adapters.audioOutput;
   registerRootComponent(() => (
     <AppRoot launch={launch}>
       <Head.Provider>
         <ExpoRoot context={routes} />
       </Head.Provider>
+      {StreamHost && <StreamHost />}
     </AppRoot>
   ));
 }

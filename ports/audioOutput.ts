@@ -1,10 +1,17 @@
-import type { Seconds } from '@/types/units';
+import type { ComponentType } from 'react';
+
+import type { Frames, Seconds } from '@/types/units';
 
 import type { AudioGraph, GraphNode, Samples } from './audioGraph';
 
 export const BEAT_SEC: Seconds = 0.5;
 
-export type AudioFile = { assetPath: string };
+/** A file in the audio directory. */
+export interface OwnFile {
+  localPath: string;
+}
+
+export type AudioFile = { assetPath: string } | OwnFile;
 
 export interface Source {
   /** Stops it at once and frees its audio. */
@@ -16,6 +23,19 @@ export interface Lane extends Source {
   add(samples: Samples, at: Seconds): void;
 }
 
+/** A file that is decoded to stereo while it plays. It opens paused at `startSec`. */
+export interface Stream extends Source {
+  startPlayback(): void;
+  /** Pauses, and seeks to `startSec`. */
+  resetPlayback(): void;
+}
+
+export interface StreamRequest extends OwnFile {
+  startSec: Seconds;
+  onReady(): void;
+  onFailure(): void;
+}
+
 /** An open audio context. Times are on its clock, `graph.currentTime`. */
 export interface Stage {
   graph: AudioGraph;
@@ -23,6 +43,7 @@ export interface Stage {
   lookaheadSec: Seconds;
   loop(samples: Samples, to: GraphNode, at: Seconds, offset: Seconds): Source;
   createLane(to: GraphNode): Lane;
+  openStream(request: StreamRequest, to: GraphNode): Stream;
 }
 
 export interface OpenStage extends Stage {
@@ -36,8 +57,17 @@ export interface StageListener {
   onLost(): void;
 }
 
-export interface AudioOutput {
-  /** Needs no open stage, and makes no sound. */
+/** The operations that need no open stage and produce no output. */
+export interface AudioDecoder {
   decode(file: AudioFile): Promise<Samples>;
+  /** Does not decode `file`. Rejects if this platform cannot play it. */
+  readDuration(file: OwnFile): Promise<Seconds>;
+  /** Allocates a silent stereo buffer. */
+  createSamples(length: Frames): Samples;
+}
+
+export interface AudioOutput extends AudioDecoder {
   open(listener: StageListener): OpenStage;
+  /** Set where streams need a mounted component. It renders nothing visible. */
+  StreamHost?: ComponentType;
 }

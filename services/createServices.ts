@@ -5,6 +5,7 @@ import type { Core } from './core';
 import { createFavorites, type Favorites } from './library/favorites';
 import { createDraftEditor, type DraftEditor } from './mixer/draftEditor';
 import { createSavedMixes, type SavedMixes } from './mixer/savedMixes';
+import { createOwnAudio, type OwnAudio } from './own/ownAudio';
 import { createPlayback, type Playback } from './playback/playback';
 import { answerSystemEvents } from './playback/systemEvents';
 import { handleNotificationTaps } from './reminders/notificationTaps';
@@ -22,6 +23,7 @@ export interface Services {
   favorites: Favorites;
   gate: TapGate;
   mixes: SavedMixes;
+  own: OwnAudio;
   playback: Playback;
   reminders: Reminders;
   sleepTimer: SleepTimerControl;
@@ -44,6 +46,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
     favorites: createFavorites(core),
     gate,
     mixes: createSavedMixes(core),
+    own: createOwnAudio(core, { draft, playback, decoder: audioOutput, speaker }),
     playback,
     reminders: createReminders(core),
     sleepTimer: createSleepTimer(core, speaker, playback),

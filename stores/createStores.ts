@@ -18,6 +18,7 @@ import { createDraftsStore, type Drafts } from './drafts';
 import { createEntitlementStore } from './entitlement';
 import { createLibraryStore, type Library } from './library';
 import { createMessagesStore, type Messages } from './messages';
+import { createOwnAudioStores, type OwnAudioStores } from './ownAudio';
 import { createMasterStore, createPlaybackStore } from './playback';
 import { createSchedulerStatusStore, type SchedulerStatus } from './schedulerStatus';
 import { createSettingsStore } from './settings';
@@ -30,7 +31,7 @@ import {
   type SyncProgress,
 } from './sync';
 
-export interface Stores {
+export interface Stores extends OwnAudioStores {
   checkout: StoreApi<Checkout>;
   /** Sequence numbers of the handled notification taps, by `firingId`. */
   consumedFirings: Collection<number>;
@@ -58,6 +59,7 @@ export function createStores(archive: Archive, t: TFunction): Stores {
   const entitlement = createEntitlementStore(archive);
   const userSounds = archive.collection('userSounds', userSoundSchema);
   return {
+    ...createOwnAudioStores(),
     checkout: createCheckoutStore(),
     consumedFirings: archive.collection('consumedFirings', z.int()),
     drafts: createDraftsStore(archive),

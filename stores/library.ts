@@ -3,12 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { CATALOGUE, type CatalogueSound } from '@/data/catalogue';
 import { SHORT_SOUND_SEC } from '@/rules/layers';
+import { getTrimmedDuration } from '@/rules/own/trim';
 import { soundKey } from '@/rules/soundKey';
 import { allLive } from '@/rules/stamps';
 import type { IconName } from '@/theme';
 import type { Entitlement } from '@/types/entitlement';
 import type { MixLayer } from '@/types/mix';
 import type { Category, SoundKey, SoundRef } from '@/types/sound';
+import type { Seconds } from '@/types/units';
 import type { UserSound } from '@/types/userSound';
 
 import type { Collection } from './archive/archive';
@@ -23,11 +25,12 @@ export type LibrarySound = {
   availability: 'ready' | 'locked' | 'downloadable' | 'downloading' | 'missing';
 } & ({ kind: Category; record: CatalogueSound } | { kind: 'own'; record: UserSound });
 
+export type OwnSound = Extract<LibrarySound, { kind: 'own' }>;
 export type BundledSound = Extract<LibrarySound, { kind: Category }>;
 
 export type Library = ReadonlyMap<SoundKey, LibrarySound>;
 
-const ORIGIN_ICONS: Record<UserSound['origin'], IconName> = {
+export const ORIGIN_ICONS: Record<UserSound['origin'], IconName> = {
   recorded: 'microphone',
   imported: 'file-music',
   link: 'link-variant',
@@ -45,7 +48,7 @@ function fromCatalogue(record: CatalogueSound, isUnlocked: boolean, t: TFunction
   };
 }
 
-function fromUserSound(record: UserSound): LibrarySound {
+export function createOwnSound(record: UserSound): OwnSound {
   const { status, origin } = record;
   const absence = origin === 'link' ? 'downloadable' : 'missing';
   return {
@@ -54,7 +57,7 @@ function fromUserSound(record: UserSound): LibrarySound {
     ref: { kind: 'user', id: record.id },
     name: record.name,
     icon: ORIGIN_ICONS[origin],
-    isShort: record.trimEndSec - record.trimStartSec <= SHORT_SOUND_SEC,
+    isShort: getTrimmedDuration(record) <= SHORT_SOUND_SEC,
     availability: status === 'ready' || status === 'downloading' ? status : absence,
   };
 }
@@ -70,7 +73,7 @@ export function createLibraryStore(
     const bundled = CATALOGUE.map((sound) => fromCatalogue(sound, premiumUnlocked, t));
     const own = allLive(userSounds.getState())
       .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-      .map(fromUserSound);
+      .map(createOwnSound);
     return new Map([...bundled, ...own].map((sound) => [soundKey(sound.ref), sound]));
   }
 
@@ -85,6 +88,8 @@ export function createLibraryStore(
 export interface LayerWithSound {
   layer: MixLayer;
   sound: LibrarySound;
+  /** Called on each beat with the file position of a Continuous user sound. */
+  onPosition?: (position: Seconds) => void;
 }
 
 /** Leaves out a layer whose sound is unknown here, as a newer version's would be. */

@@ -4,11 +4,17 @@ import type { Draft } from '@/types/draft';
 import type { Mix } from '@/types/mix';
 import type { Reminder, ReminderError, ReminderTarget } from '@/types/reminder';
 
-import type { BundledSound } from './library';
+import type { BundledSound, OwnSound } from './library';
 import type { SyncOfferReason } from './sync';
+
+type OwnAudioSheet =
+  | { name: 'addAudio' | 'link' | 'preview' | 'record' }
+  | { name: 'discardAudio'; isNewSound: boolean; onDiscard(): void }
+  | { name: 'deleteSound' | 'ownSound' | 'renameSound'; sound: OwnSound };
 
 /** Each sheet, with what it needs to know. */
 export type SheetRequest =
+  | OwnAudioSheet
   | { name: 'missingLinks'; draft: Draft }
   | MixSheetRequest
   | { name: 'night' }

@@ -5,6 +5,7 @@ import kinds from './kinds.json';
 import library from './library.json';
 import mixer from './mixer.json';
 import mixes from './mixes.json';
+import own from './own.json';
 import player from './player.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
@@ -22,6 +23,7 @@ export const en = {
   library,
   mixer,
   mixes,
+  own,
   player,
   reminders,
   settings,

@@ -8,6 +8,7 @@ import {
 import { BEAT_SEC, type OpenStage, type StageListener } from '@/ports/audioOutput';
 import { SAMPLE_RATE, type Seconds } from '@/types/units';
 
+import type { PhoneStreams } from './phoneStreams';
 import { queueLanes } from './queueLane';
 
 /** Short, because the queue holds a copy of every take in it. */
@@ -15,7 +16,10 @@ const LOOKAHEAD_SEC: Seconds = 5;
 /** The library truncates times to frames, so a time that is exactly on one can lose it. */
 const HALF_FRAME: Seconds = 0.5 / SAMPLE_RATE;
 
-export function openPhoneStage({ onBeat, onLost }: StageListener): OpenStage {
+export function openPhoneStage(
+  { onBeat, onLost }: StageListener,
+  streams: PhoneStreams,
+): OpenStage {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
 
   function startLoop(
@@ -51,6 +55,7 @@ export function openPhoneStage({ onBeat, onLost }: StageListener): OpenStage {
     graph: context,
     lookaheadSec: LOOKAHEAD_SEC,
     createLane: queueLanes(context),
+    openStream: (request, to: AudioNode) => streams.openStream(context, request, to),
     loop(buffer: AudioBuffer, to: AudioNode, at, offset) {
       const source = startLoop(buffer, to, at, offset);
       return { dispose: () => end(source) };

@@ -2,6 +2,7 @@ import { BEAT_SEC, type OpenStage, type StageListener } from '@/ports/audioOutpu
 import { SAMPLE_RATE, type Seconds } from '@/types/units';
 
 import { webSources } from './webSources';
+import { createStreamOpener } from './webStream';
 
 /** A hidden tab that has been silent for a while runs its timers only once a minute. */
 const LOOKAHEAD_SEC: Seconds = 70;
@@ -15,6 +16,7 @@ export function openWebStage({ onBeat, onLost }: StageListener): OpenStage {
 
   return {
     ...webSources(context),
+    openStream: createStreamOpener(context, onLost),
     graph: context,
     lookaheadSec: LOOKAHEAD_SEC,
     async close() {

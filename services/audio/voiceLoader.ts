@@ -5,6 +5,7 @@ import type { LayerWithSound } from '@/stores/library';
 import type { Gap } from '@/types/sound';
 
 import { createBundledLoader } from './voices/bundledVoice';
+import { createOwnVoiceLoader } from './voices/ownVoice';
 import type { Voice } from './voices/voice';
 
 function spacingOf({ layer, sound }: LayerWithSound): Gap | null {
@@ -28,6 +29,7 @@ export interface VoiceLoader {
 
 export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoader {
   const loadBundled = createBundledLoader(output.decode, chance.fraction);
+  const loadOwnVoice = createOwnVoiceLoader(output, chance);
   let warmed: { key: string; voice: Promise<Voice | null> } | null = null;
 
   async function load(part: LayerWithSound): Promise<Voice | null> {
@@ -36,8 +38,12 @@ export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoa
       warmed = null;
       return voice;
     }
-    if (part.sound.kind === 'own') return null;
-    return loadBundled(part.sound.record, spacingOf(part)).catch(() => null);
+    const { sound, onPosition } = part;
+    const loading =
+      sound.kind === 'own'
+        ? loadOwnVoice(sound.record, spacingOf(part), onPosition)
+        : loadBundled(sound.record, spacingOf(part));
+    return loading.catch(() => null);
   }
 
   return {

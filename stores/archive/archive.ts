@@ -31,7 +31,7 @@ export interface Archive {
   single<T>(name: string, schema: z.ZodType<T>, initial: T, options?: SaveOptions): StoreApi<T>;
   /** Each record has a key of its own, so that a damaged one never costs the others. */
   collection<T>(name: string, schema: z.ZodType<T>, initial?: Record<string, T>): Collection<T>;
-  /** The ids of a collection's records that are stored but could not be read. */
+  /** The ids of a collection's records that could not be read, at this launch or an earlier one. */
   unreadableIds(name: string): string[];
   /** Resolves true once every change so far is on the device. */
   flush(): Promise<boolean>;
@@ -46,7 +46,9 @@ export async function openArchive(storage: KeyValueStore, clock: Clock): Promise
   const stored = await storage.readAll();
   const health = createStore<ArchiveHealth>(() => ({ isSaved: true, setAsideCount: 0 }));
   const writes = createWriteQueue(storage, clock, (isSaved) => health.setState({ isSaved }));
-  const unreadable: string[] = [];
+  const unreadable = namesUnder(ASIDE_PREFIX, [...stored.keys()]).map((backupKey) =>
+    backupKey.slice(0, backupKey.lastIndexOf('/')),
+  );
 
   function setAside(path: string, text: string): void {
     unreadable.push(path);
@@ -69,7 +71,7 @@ export async function openArchive(storage: KeyValueStore, clock: Clock): Promise
   return {
     health,
     flush: writes.flush,
-    unreadableIds: (name) => namesUnder(`${name}/`, unreadable),
+    unreadableIds: (name) => namesUnder(`${name}/`, [...new Set(unreadable)]),
 
     single(name, schema, initial, options) {
       const store = createStore(() => read(name, schema) ?? initial);

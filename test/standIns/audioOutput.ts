@@ -24,6 +24,14 @@ const node = () => ({
 /** An output that makes no samples, and knows which sounds an open stage is playing. */
 export function createTestOutput() {
   const stages = new Set();
+  const ownPaths = [];
+  /** Fills the buffer with its 1-based index in `ownPaths`, which identifies copies of it. */
+  function createOwnSamples(localPath) {
+    const samples = output.createSamples(output.ownDurationSec * SAMPLE_RATE);
+    samples.getChannelData(0).fill(ownPaths.push(localPath));
+    return samples;
+  }
+
   const output = {
     stages,
     /** Awaited by each decode, to make it slow or make it fail. */
@@ -31,8 +39,24 @@ export function createTestOutput() {
 
     async decode(file) {
       await output.beforeDecode(file);
+      if (file.localPath) return createOwnSamples(file.localPath);
       const sound = file.assetPath.split('/')[0];
       return { sound, length: FRAMES_BY_PATH.get(file.assetPath) ?? SAMPLE_RATE };
+    },
+
+    /** The duration of every user file. */
+    ownDurationSec: 2,
+    readDuration: async () => output.ownDurationSec,
+    createSamples(length) {
+      const channel = new Float32Array(length);
+      return {
+        length,
+        numberOfChannels: 1,
+        getChannelData: () => channel,
+        get sound() {
+          return ownPaths[channel[length >> 1] - 1];
+        },
+      };
     },
 
     open(listener) {
@@ -60,13 +84,22 @@ export function createTestOutput() {
         lookaheadSec: 5,
         loop: (samples) => createSource(samples.sound),
         createLane: () => createSource(null),
+        openStream({ localPath, onReady }) {
+          const source = createSource(null);
+          Promise.resolve().then(onReady);
+          return {
+            ...source,
+            startPlayback: () => (source.sound = localPath),
+            resetPlayback: () => (source.sound = null),
+          };
+        },
         close: async () => void stages.delete(stage),
       };
       stages.add(stage);
       return stage;
     },
 
-    /** The ids of the sounds that can be heard, sorted. */
+    /** The playing sounds, sorted: the ID of a bundled sound, or the `localPath` of a user sound. */
     heard() {
       const sounds = [...stages].flatMap(({ sources }) => [...sources].map(({ sound }) => sound));
       return [...new Set(sounds.filter(Boolean))].sort();

@@ -4,11 +4,15 @@ import { createLocalBilling } from '@/dev/localBilling';
 import { createI18n } from '@/i18n';
 import { BEAT_SEC } from '@/ports/audioOutput';
 import { Tap } from '@/services/tap/Tap';
+import { createTestDirectory } from '@/test/standIns/audioDirectory';
 import { createTestOutput } from '@/test/standIns/audioOutput';
 import { createTestSession } from '@/test/standIns/audioSession';
 import { createTestChance } from '@/test/standIns/chance';
 import { createTestClock, settle } from '@/test/standIns/clock';
 import { createTestDevice } from '@/test/standIns/device';
+import { createTestDownloader } from '@/test/standIns/downloader';
+import { createTestFilePicker } from '@/test/standIns/filePicker';
+import { createTestRecorder } from '@/test/standIns/recorder';
 import { createTestScheduler } from '@/test/standIns/scheduler';
 import { createTestStorage } from '@/test/standIns/storage';
 import { createTestCloud } from '@/test/standIns/syncStore';
@@ -22,14 +26,19 @@ const { t } = createI18n();
  * A stand-in's `kill` drops whatever would die with the app's process.
  */
 export function createPhone({ clock = createTestClock(), ...overrides } = {}) {
+  const audioDirectory = createTestDirectory();
   const adapters = {
     analytics: createLocalAnalytics(),
+    audioDirectory,
     audioOutput: createTestOutput(),
     audioSession: createTestSession(),
     billing: createLocalBilling(createTestStorage()),
     chance: createTestChance(),
     clock,
     device: createTestDevice(),
+    downloader: createTestDownloader(),
+    filePicker: createTestFilePicker(audioDirectory),
+    recorder: createTestRecorder(audioDirectory),
     scheduler: createTestScheduler(clock),
     storage: createTestStorage(),
     syncStore: createTestCloud().connectDevice(),

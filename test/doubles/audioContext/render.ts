@@ -10,7 +10,8 @@ export async function renderStretch(simulated, from, to) {
   function build(node) {
     if (built.has(node)) return built.get(node);
     const twin = real[`create${node.kind}`]();
-    for (const setting of ['type', 'curve']) if (node[setting]) twin[setting] = node[setting];
+    for (const setting of ['type', 'curve', 'channelCount', 'channelCountMode'])
+      if (node[setting]) twin[setting] = node[setting];
     for (const name of node.paramNames) node[name].replayOn(twin[name], from);
     twin.connect(build(node.target));
     built.set(node, twin);

@@ -15,6 +15,10 @@ import { Random } from '../kit/random';
 import type { Stereo } from '../kit/signal';
 import { decodeClip } from './decodeClip';
 
+function openStream(): never {
+  throw new Error('openStream is unavailable on an OfflineAudioContext');
+}
+
 /** What the app's engine plays for a sound alone at full volume. */
 export async function bounceSound(sound: Sound, seconds: Seconds): Promise<Stereo> {
   const random = new Random(sound.id);
@@ -30,7 +34,7 @@ export async function bounceSound(sound: Sound, seconds: Seconds): Promise<Stere
 
   // With a lookahead of the whole length, every take is scheduled before rendering begins.
   const graph = new OfflineAudioContext(2, Math.round(seconds * SAMPLE_RATE), SAMPLE_RATE);
-  const stage = { ...webSources(graph), graph, lookaheadSec: seconds };
+  const stage = { ...webSources(graph), graph, lookaheadSec: seconds, openStream };
   const bus = createMasterBus(graph, systemClock, FULL_VOLUME);
   const outlet = { node: bus.input, onFailure: () => console.error(`Cannot read ${sound.id}`) };
   createLayerStrip(stage, await load(sound, null), { volume: FULL_VOLUME, x: 0, y: 0 }, outlet);
