@@ -14,8 +14,8 @@ interface Tile {
   isSounding: boolean;
   isSlowToLoad: boolean;
   warm(): void;
-  /** Plays the sound alone, or opens Now Playing if it is playing already. */
-  choose(tap: Tap): Promise<void>;
+  /** Plays the sound solo. Opens Now Playing if it already plays, or its sheet if it has no file. */
+  selectSound(tap: Tap): Promise<void>;
   showDetails(): void;
 }
 
@@ -27,18 +27,21 @@ export function useSoundTile(sound: LibrarySound): Tile {
   const isSounding = useStore(stores.playback, (state) => isSource && isPlaying(state));
   const [isLoading, setIsLoading] = useState(false);
 
+  function showDetails(): void {
+    open(sound.kind === 'own' ? { name: 'ownSound', sound } : { name: 'sound', sound });
+  }
+
   return {
     isSounding,
     isSlowToLoad: useSlowWait(isLoading),
     warm: () => services.playback.warm(sound.ref),
-    async choose(tap) {
+    async selectSound(tap) {
       if (isSounding) return open({ name: 'nowPlaying' });
+      if (sound.kind === 'own' && sound.availability !== 'ready') return showDetails();
       setIsLoading(true);
       await services.playback.playSound(tap, sound.ref);
       setIsLoading(false);
     },
-    showDetails() {
-      if (sound.kind !== 'own') open({ name: 'sound', sound });
-    },
+    showDetails,
   };
 }

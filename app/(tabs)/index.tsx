@@ -6,19 +6,28 @@ import { SoundBrowser } from '@/components/library/SoundBrowser';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useSheets } from '@/hooks/useSheets';
 import { size, space } from '@/theme';
 
 export default function LibraryTab(): ReactElement {
   const { t } = useTranslation();
+  const { open } = useSheets();
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
 
   const actions = (
-    <RoundButton
-      icon={isSearching ? 'close' : 'magnify'}
-      label={t(isSearching ? 'library.closeSearch' : 'library.search')}
-      onPress={() => setQuery(isSearching ? null : '')}
-    />
+    <>
+      <RoundButton
+        icon={isSearching ? 'close' : 'magnify'}
+        label={t(isSearching ? 'library.closeSearch' : 'library.search')}
+        onPress={() => setQuery(isSearching ? null : '')}
+      />
+      <RoundButton
+        icon="plus"
+        label={t('own.add.title')}
+        onPress={() => open({ name: 'addAudio' })}
+      />
+    </>
   );
 
   return (

@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MyAudioEmptyState } from '@/components/own/MyAudioEmptyState';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { useLibraryFilter } from '@/hooks/useLibraryFilter';
 import { useSoundSections } from '@/hooks/useSoundSections';
@@ -13,19 +14,17 @@ import { SoundShelves } from './SoundShelves';
 
 const NO_OWN_AUDIO: KindSection = { kind: 'own', sounds: [] };
 
-interface Props {
-  query: string;
-  /** Fills My Audio while it is empty. */
-  ownInvitation?: ReactNode;
-}
-
 /** The filters, and the sounds that pass the chosen one and match the search. */
-export function SoundBrowser({ query, ownInvitation }: Props): ReactElement {
+export function SoundBrowser({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const { filters, filter, setFilter } = useLibraryFilter();
   const found = useSoundSections(query, filter);
-  const invites = filter === 'all' && query === '' && found.every(({ kind }) => kind !== 'own');
-  const sections = useMemo(() => (invites ? [...found, NO_OWN_AUDIO] : found), [found, invites]);
+  const isMyAudioEmpty =
+    filter === 'all' && query === '' && found.every(({ kind }) => kind !== 'own');
+  const sections = useMemo(
+    () => (isMyAudioEmpty ? [...found, NO_OWN_AUDIO] : found),
+    [found, isMyAudioEmpty],
+  );
 
   return (
     <>
@@ -40,7 +39,7 @@ export function SoundBrowser({ query, ownInvitation }: Props): ReactElement {
         <SoundShelves
           key={`${filter} ${query}`}
           sections={sections}
-          footer={invites && ownInvitation}
+          footer={isMyAudioEmpty && <MyAudioEmptyState />}
         />
       ) : (
         <NothingFound

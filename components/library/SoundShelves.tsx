@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { FlatList, type ListRenderItem, useWindowDimensions, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
+import { useSoundAddedEvent } from '@/hooks/usePreview';
 import type { KindSection } from '@/services/library/sections';
 import { size, space } from '@/theme';
 
@@ -34,6 +35,7 @@ export function SoundShelves({ sections, footer }: Props): ReactElement {
   );
   const list = useRef<FlatList<GridRow>>(null);
   const { current, jumpTo, follow } = useSectionScroll(list, rows);
+  useSoundAddedEvent(() => jumpTo('own'));
 
   return (
     <>

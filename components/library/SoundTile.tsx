@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { onHold } from '@/components/ui/onHold';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { Tappable } from '@/components/ui/Tappable';
 import { useSoundTile } from '@/hooks/useSoundTile';
@@ -19,7 +20,7 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { isSounding, isSlowToLoad, warm, choose, showDetails } = useSoundTile(sound);
+  const { isSounding, isSlowToLoad, warm, selectSound, showDetails } = useSoundTile(sound);
   const tint = palette.kinds[sound.kind];
   const obstacle =
     sound.availability !== 'ready' && t(`library.availability.${sound.availability}`);
@@ -42,7 +43,7 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
         accessibilityHint={note || undefined}
         aria-describedby={note ? noteId : undefined}
         onPressIn={warm}
-        onPress={useTap(choose)}
+        onPress={useTap(selectSound)}
         {...onHold(t('library.details'), showDetails)}
         style={[styles.tile, isSounding && lit]}
       >
@@ -71,6 +72,17 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
           {isSlowToLoad && <Spinner color={tint} />}
         </View>
       </Tappable>
+      {sound.kind === 'own' && (
+        <RoundButton
+          variant="plain"
+          icon="dots-horizontal"
+          iconSize={20}
+          color={palette.quiet}
+          label={t('library.detailsOf', { name: sound.name })}
+          onPress={showDetails}
+          style={styles.details}
+        />
+      )}
       <HeartButton sound={sound} iconSize={18} style={styles.heart} />
     </View>
   );
@@ -97,5 +109,6 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  details: { position: 'absolute', bottom: -1, right: -1, outlineOffset: -6 },
   heart: { position: 'absolute', top: -1, right: -1, outlineOffset: -6 },
 }));

@@ -12,6 +12,15 @@ import { DiscardMixNameSheet } from '@/components/mixes/DiscardMixNameSheet';
 import { MixMenuSheet } from '@/components/mixes/MixMenuSheet';
 import { MixNameSheet } from '@/components/mixes/MixNameSheet';
 import { UnsyncMixSheet } from '@/components/mixes/UnsyncMixSheet';
+import { AddAudioSheet } from '@/components/own/AddAudioSheet';
+import { DeleteSoundSheet } from '@/components/own/DeleteSoundSheet';
+import { DiscardAudioSheet } from '@/components/own/DiscardAudioSheet';
+import { LinkSheet } from '@/components/own/LinkSheet';
+import { MissingLinksSheet } from '@/components/own/MissingLinksSheet';
+import { OwnSoundSheet } from '@/components/own/OwnSoundSheet';
+import { PreviewSheet } from '@/components/own/PreviewSheet';
+import { RecordSheet } from '@/components/own/RecordSheet';
+import { RenameSoundSheet } from '@/components/own/RenameSoundSheet';
 import { NightView } from '@/components/player/NightView';
 import { NowPlayingSheet } from '@/components/player/NowPlayingSheet';
 import { DiscardReminderSheet } from '@/components/reminders/DiscardReminderSheet';
@@ -29,8 +38,24 @@ import { Notices } from './Notices';
 
 function sheetFor(request: SheetRequest): ReactNode {
   switch (request.name) {
+    case 'addAudio':
+      return <AddAudioSheet />;
+    case 'deleteSound':
+      return <DeleteSoundSheet sound={request.sound} />;
+    case 'discardAudio':
+      return <DiscardAudioSheet isNewSound={request.isNewSound} onDiscard={request.onDiscard} />;
+    case 'link':
+      return <LinkSheet />;
     case 'missingLinks':
-      return null;
+      return <MissingLinksSheet draft={request.draft} />;
+    case 'ownSound':
+      return <OwnSoundSheet sound={request.sound} />;
+    case 'preview':
+      return <PreviewSheet />;
+    case 'record':
+      return <RecordSheet />;
+    case 'renameSound':
+      return <RenameSoundSheet sound={request.sound} />;
     case 'night':
       return <NightView />;
     case 'addSound':
