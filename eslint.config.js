@@ -49,7 +49,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      // Text comes from i18next, and a string outside <Text> throws on phones only.
+      // All text comes from i18next.
       'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }],
     },
   },

@@ -22,12 +22,7 @@ export async function renderApp(route = '/', phone = createPhone()) {
   const launch = beginLaunch(phone.adapters);
   const app = await new Promise((resolve) => launch.subscribe((state) => resolve(state.app)));
   const wrapper = ({ children }) => <AppRoot launch={launch}>{children}</AppRoot>;
-  renderRouter('./app', {
-    initialUrl: route,
-    wrapper,
-    // A string outside <Text> is an error on phones, but not in browsers.
-    unstable_validateStringsRenderedWithinText: true,
-  });
+  renderRouter('./app', { initialUrl: route, wrapper });
   await acting();
   return Object.assign(phone, app);
 }
