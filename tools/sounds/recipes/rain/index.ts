@@ -1,0 +1,61 @@
+import type { Seconds } from '@/types/units';
+
+import { renderGutterDrips, type Leak } from '../../models/rain/gutter';
+import { renderSurge, type RainScene } from '../../models/rain/rainfall';
+import type { Recipe, TakesRecipe } from '../../recipe';
+import { createRainBed } from './bed';
+import { BRANCH_DRIPS, DOWNPOUR, DRIZZLE, FOLIAGE_RAIN, STREET_RAIN } from './openAirScenes';
+import { TENT_RAIN, TIN_ROOF_RAIN, WINDOW_RAIN } from './shelteredScenes';
+
+const GUTTER_LEAKS: Leak[] = [
+  { meanIntervalSec: 0.42, bubbleRadiusMm: 1.7, direction: -0.3, distanceM: 1.5 },
+  { meanIntervalSec: 0.7, bubbleRadiusMm: 1.1, direction: 0.55, distanceM: 1.8 },
+  { meanIntervalSec: 1.1, bubbleRadiusMm: 2.4, direction: 0.3, distanceM: 3.5 },
+];
+
+function createSurgeTakes(
+  scene: RainScene,
+  durationsSec: Seconds[],
+): Pick<TakesRecipe, 'count' | 'render'> {
+  return {
+    count: durationsSec.length,
+    render: (random, index) => renderSurge(random, durationsSec[index], scene),
+  };
+}
+
+export const rainRecipes: Recipe[] = [
+  { id: 'drizzle', peakCeilingDb: -6, bed: createRainBed(42.1, DRIZZLE) },
+  { id: 'steady-rain', peakCeilingDb: -6, bed: createRainBed(44.6, STREET_RAIN) },
+  { id: 'rain-on-tin', peakCeilingDb: -6, bed: createRainBed(51.1, TIN_ROOF_RAIN) },
+  {
+    id: 'downpour',
+    peakCeilingDb: -6,
+    bed: createRainBed(31.6, DOWNPOUR),
+    takes: {
+      ...createSurgeTakes(DOWNPOUR, [6.5, 7.5, 9]),
+      gap: { minSec: -2, maxSec: 7 },
+      overBedDb: -4,
+    },
+  },
+  { id: 'rain-on-glass', peakCeilingDb: -6, bed: createRainBed(38.6, WINDOW_RAIN) },
+  {
+    id: 'rain-on-leaves',
+    peakCeilingDb: -6,
+    bed: createRainBed(35.1, FOLIAGE_RAIN),
+    takes: {
+      ...createSurgeTakes(BRANCH_DRIPS, [1.6, 2, 2.6, 3.2]),
+      gap: { minSec: 3, maxSec: 14 },
+      overBedDb: -5,
+    },
+  },
+  { id: 'rain-on-canvas', peakCeilingDb: -6, bed: createRainBed(39.1, TENT_RAIN) },
+  {
+    id: 'gutter-drips',
+    peakCeilingDb: -6,
+    takes: {
+      count: 6,
+      gap: { minSec: -0.6, maxSec: 0.4 },
+      render: (random) => renderGutterDrips(random, random.between(4, 7), GUTTER_LEAKS),
+    },
+  },
+];
