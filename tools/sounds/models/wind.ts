@@ -17,8 +17,8 @@ import {
 } from '../kit/signal';
 import { gustShape, gustySpeed, type Turbulence } from './gusts';
 
-/** Renders one wind-driven source. `speed` is a multiple of the reference speed, 5 m/s. */
-export type Obstacle = (random: Random, seconds: Seconds, speed: Curve) => Mono;
+/** Renders one wind-driven source. `getSpeed` returns a multiple of the reference speed, 5 m/s. */
+export type Obstacle = (random: Random, seconds: Seconds, getSpeed: Curve) => Mono;
 
 export interface Terrain {
   obstacles: Obstacle[];
@@ -60,23 +60,23 @@ const getSheddingHz = (diameterMm: number): Hertz =>
 
 /** Broadband noise of many needles, twigs or stalks. Speed drives both cutoff and level. */
 export function createRush({ diameterMm, levelDb, power, q = 1 }: RushOptions): Obstacle {
-  return (random, seconds, speed) => {
+  return (random, seconds, getSpeed) => {
     const hz = getSheddingHz(diameterMm);
-    const noise = sweep(whiteNoise(random, seconds), (time) => lowPass(hz * speed(time), q));
+    const noise = sweep(whiteNoise(random, seconds), (time) => lowPass(hz * getSpeed(time), q));
     const gain = fromDb(levelDb) / rms(noise);
-    return modulate(noise, (time) => gain * speed(time) ** power);
+    return modulate(noise, (time) => gain * getSpeed(time) ** power);
   };
 }
 
 /** The aeolian tone of one wire or stem. */
 export function createWhistle({ diameterMm, levelDb, onset }: WhistleOptions): Obstacle {
-  return (random, seconds, speed) => {
+  return (random, seconds, getSpeed) => {
     const hz = random.logNormal(getSheddingHz(diameterMm), 0.1);
     const applyResonance = (noise: Mono): Mono =>
-      sweep(noise, (time) => bandPass(hz * speed(time) ** LOCK_IN_EXPONENT, WHISTLE_Q));
+      sweep(noise, (time) => bandPass(hz * getSpeed(time) ** LOCK_IN_EXPONENT, WHISTLE_Q));
     const tone = applyResonance(applyResonance(whiteNoise(random, seconds)));
     const gain = fromDb(random.normal(levelDb, 3)) / rms(tone);
-    return modulate(tone, (time) => gain * ease((speed(time) - onset) / WHISTLE_ONSET_SPAN));
+    return modulate(tone, (time) => gain * ease((getSpeed(time) - onset) / WHISTLE_ONSET_SPAN));
   };
 }
 
@@ -85,19 +85,19 @@ function renderStands(
   random: Random,
   seconds: Seconds,
   { obstacles, crossingSec }: Terrain,
-  airflow: { speed: Curve; envelope: Curve },
+  airflow: { getSpeed: Curve; getEnvelope: Curve },
 ): Stereo {
   const output = stereoSilence(seconds);
   const heading = random.pick([-1, 1]);
   STAND_DIRECTIONS.forEach((direction, standIndex) => {
     const delaySec = (crossingSec * standIndex) / (STAND_DIRECTIONS.length - 1);
-    const localSpeed = gustySpeed(random, seconds, LOCAL_TURBULENCE);
-    const speed: Curve = (time) => airflow.speed(time - delaySec) * localSpeed(time);
+    const getLocalSpeed = gustySpeed(random, seconds, LOCAL_TURBULENCE);
+    const getSpeed: Curve = (time) => airflow.getSpeed(time - delaySec) * getLocalSpeed(time);
     const stand = silence(seconds);
     obstacles.forEach((renderObstacle, index) =>
-      add(stand, renderObstacle(random.fork(`${standIndex} ${index}`), seconds, speed)),
+      add(stand, renderObstacle(random.fork(`${standIndex} ${index}`), seconds, getSpeed)),
     );
-    const enveloped = modulate(stand, (time) => airflow.envelope(time - delaySec));
+    const enveloped = modulate(stand, (time) => airflow.getEnvelope(time - delaySec));
     addPlaced(output, enveloped, { direction: heading * direction, distanceM: 1 });
   });
   return output;
@@ -110,13 +110,13 @@ export function renderBreeze(
   terrain: Terrain,
   loopSec = seconds,
 ): Stereo {
-  const openSpeed = gustySpeed(random, 2 * loopSec, terrain.turbulence);
-  const speed: Curve = (time) => {
+  const getOpenSpeed = gustySpeed(random, 2 * loopSec, terrain.turbulence);
+  const getSpeed: Curve = (time) => {
     const loopTime = (time + loopSec) % loopSec;
     const crossfade = ease(loopTime / terrain.turbulence.eddySec);
-    return lerp(openSpeed(loopTime + loopSec), openSpeed(loopTime), crossfade);
+    return lerp(getOpenSpeed(loopTime + loopSec), getOpenSpeed(loopTime), crossfade);
   };
-  return renderStands(random, seconds, terrain, { speed, envelope: () => 1 });
+  return renderStands(random, seconds, terrain, { getSpeed, getEnvelope: () => 1 });
 }
 
 /** One gust, to be mixed over the breeze. `peakSpeed` is a multiple of the reference speed. */
@@ -127,10 +127,10 @@ export function renderGust(
   peakSpeed: number,
 ): Stereo {
   const shape = gustShape(random, seconds - terrain.crossingSec);
-  const envelope: Curve = (time) => Math.sqrt(shape(time));
-  const eddySpeed = gustySpeed(random, seconds, LOCAL_TURBULENCE);
+  const getEnvelope: Curve = (time) => Math.sqrt(shape(time));
+  const getEddySpeed = gustySpeed(random, seconds, LOCAL_TURBULENCE);
   return renderStands(random, seconds, terrain, {
-    speed: (time) => peakSpeed ** envelope(time) * eddySpeed(time),
-    envelope,
+    getSpeed: (time) => peakSpeed ** getEnvelope(time) * getEddySpeed(time),
+    getEnvelope,
   });
 }

@@ -1,0 +1,67 @@
+import { WOODLAND } from '../../kit/space';
+import { BLACKBIRD } from '../../models/animals/blackbird';
+import { createSteadySchedule } from '../../models/animals/callSchedule';
+import {
+  CHAFFINCH,
+  CHIFFCHAFF,
+  GREAT_TIT,
+  ROBIN,
+  SONG_THRUSH,
+  WILLOW_WARBLER,
+  WREN,
+} from '../../models/animals/passerines';
+import { WOOD_PIGEON } from '../../models/animals/pigeon';
+import type { Recipe } from '../../recipe';
+import { createHabitatBed } from '../habitat';
+import { createTakesOverBed } from '../soloTakes';
+
+export const dawnBirds: Recipe = {
+  id: 'dawn-birds',
+  bed: createHabitatBed(31.4, {
+    space: { ...WOODLAND, trebleDecaySec: 0.9, wetDb: 0 },
+    noiseFloorDb: -20,
+    populations: [
+      // An improvised phrase would mark the loop, so these are dense enough to mask each other.
+      {
+        species: [BLACKBIRD, ROBIN, BLACKBIRD, SONG_THRUSH],
+        count: 28,
+        schedule: createSteadySchedule([3.5, 5.5], 0.1),
+        distanceM: [110, 140],
+        levelDb: -5,
+      },
+      // These repeat one song several times per loop, so no single song marks it.
+      {
+        species: [WILLOW_WARBLER, CHAFFINCH, WREN, CHIFFCHAFF, GREAT_TIT],
+        count: 13,
+        schedule: createSteadySchedule([5, 8.5], 0.08),
+        distanceM: [70, 120],
+        levelDb: -1,
+      },
+      {
+        species: [WOOD_PIGEON],
+        count: 4,
+        schedule: createSteadySchedule([2.8, 3.6], 0.03),
+        distanceM: [150, 200],
+        levelDb: -19,
+      },
+    ],
+  }),
+  takes: createTakesOverBed({
+    space: { ...WOODLAND, decaySec: 1.05, wetDb: -3 },
+    gap: { minSec: -1.2, maxSec: 5.5 },
+    overBedDb: 6,
+    solos: [
+      { species: BLACKBIRD, direction: -0.35, distanceM: 25 },
+      { species: BLACKBIRD, direction: -0.35, distanceM: 27 },
+      { species: BLACKBIRD, direction: 0.65, distanceM: 40 },
+      { species: ROBIN, traitSeed: 'robin', direction: 0.15, distanceM: 25 },
+      { species: ROBIN, traitSeed: 'robin', direction: 0.15, distanceM: 28 },
+      { species: SONG_THRUSH, direction: 0.75, distanceM: 30 },
+      { species: WILLOW_WARBLER, direction: 0.5, distanceM: 23 },
+      { species: CHAFFINCH, direction: -0.7, distanceM: 25 },
+      { species: GREAT_TIT, direction: -0.85, distanceM: 38 },
+      { species: WREN, direction: 0.35, distanceM: 34 },
+      { species: CHIFFCHAFF, direction: -0.1, distanceM: 34 },
+    ],
+  }),
+};
