@@ -13,6 +13,8 @@ export interface Drip {
   plink: Gain;
   /** The peak of the slap on the surface, which grows with the height of the fall. */
   slap: Gain;
+  /** The range of `Bubble.rise`. It is higher in still water, where bubbles stay near the surface. */
+  riseRange?: Range;
 }
 
 /** The slap is over within a cycle or two of each of these. */
@@ -30,8 +32,13 @@ const REBOUND_CHANCE = 0.3;
 const REBOUND_SEC: Range = [0.09, 0.2];
 const REBOUND_SIZE: Range = [0.4, 0.75];
 
-function trapped(random: Random, radiusMm: Millimeters, gain: Gain): Bubble {
-  return { radiusMm, gain, rise: random.between(...RISE), damping: random.between(...DAMPING) };
+function drawBubble(random: Random, radiusMm: Millimeters, gain: Gain, riseRange: Range): Bubble {
+  return {
+    radiusMm,
+    gain,
+    rise: random.between(...riseRange),
+    damping: random.between(...DAMPING),
+  };
 }
 
 /**
@@ -39,23 +46,29 @@ function trapped(random: Random, radiusMm: Millimeters, gain: Gain): Bubble {
  * second, smaller bubble where the rebounding jet falls back.
  */
 export function addDrip(target: Mono, random: Random, drip: Drip, at: Seconds = 0): void {
-  const { bubbleMm, plink, slap } = drip;
-  for (const center of SLAP_HZ) {
-    const hz = random.logNormal(center, 0.25);
+  const { bubbleMm, plink, slap, riseRange = RISE } = drip;
+  for (const centerHz of SLAP_HZ) {
+    const hz = random.logNormal(centerHz, 0.25);
     const gain = random.normal(0, slap / 2);
     addMode(target, { hz, decaySec: random.between(...SLAP_CYCLES) / hz, gain }, at);
   }
-  for (let left = random.integer(...SPRAY_COUNT); left > 0; left--) {
+  const sprayCount = random.integer(...SPRAY_COUNT);
+  for (let index = 0; index < sprayCount; index++) {
     const gain = random.exponential(slap / 8);
-    const speck = { radiusMm: random.logBetween(...SPRAY_MM), gain, rise: RISE[0] };
-    addBubble(target, speck, at + random.exponential(SPRAY_FLIGHT_SEC));
+    const sprayBubble = { radiusMm: random.logBetween(...SPRAY_MM), gain, rise: RISE[0] };
+    addBubble(target, sprayBubble, at + random.exponential(SPRAY_FLIGHT_SEC));
   }
 
   const craterSec = random.between(...CRATER_SEC) * Math.sqrt(bubbleMm);
-  addBubble(target, trapped(random, bubbleMm, plink), at + craterSec);
+  addBubble(target, drawBubble(random, bubbleMm, plink, riseRange), at + craterSec);
   if (random.chance(REBOUND_CHANCE)) {
-    const size = random.between(...REBOUND_SIZE);
-    const second = trapped(random, bubbleMm * size, plink * size ** 2);
-    addBubble(target, second, at + random.between(...REBOUND_SEC));
+    const sizeRatio = random.between(...REBOUND_SIZE);
+    const reboundBubble = drawBubble(
+      random,
+      bubbleMm * sizeRatio,
+      plink * sizeRatio ** 2,
+      riseRange,
+    );
+    addBubble(target, reboundBubble, at + random.between(...REBOUND_SEC));
   }
 }

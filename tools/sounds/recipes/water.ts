@@ -1,3 +1,0 @@
-import type { Recipe } from '../recipe';
-
-export const waterRecipes: Recipe[] = [];
