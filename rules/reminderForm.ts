@@ -1,4 +1,6 @@
-import { addDays, addHours, formatISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { formatISO } from 'date-fns/formatISO';
 
 import type { Reminder, ReminderTarget, Timing } from '@/types/reminder';
 import type { TimeOfDay } from '@/types/sleepTimer';

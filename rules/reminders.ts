@@ -1,4 +1,6 @@
-import { addDays, getISODay, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { type Reminder, type ReminderTarget, type Timing, WEEKDAYS } from '@/types/reminder';

@@ -1,4 +1,6 @@
-import { addDays, addMinutes, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { set } from 'date-fns/set';
 
 import {
   type Countdown,

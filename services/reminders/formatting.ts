@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, isSameYear, parseISO, setISODay } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { setISODay } from 'date-fns/setISODay';
 import type { TFunction } from 'i18next';
 
 import { clockText } from '@/i18n/formats';
