@@ -3,7 +3,11 @@ import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './tools/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'soak', testDir: 'test/soak' },
+  ],
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   // Most tests wait on real time, not on the processor.
   workers: 2,
@@ -11,6 +15,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     locale: 'en-US',

@@ -25,9 +25,11 @@ export const test = base.extend({
   /** Console errors that a test provokes on purpose. */
   expectedErrors: [/$^/, { option: true }],
 
-  async context({ context, expectedErrors }, provide) {
+  recordsOutput: [true, { option: true }],
+
+  async context({ context, expectedErrors, recordsOutput }, provide) {
     const faults = [];
-    await context.addInitScript({ path: path.join(__dirname, 'listenIn.js') });
+    if (recordsOutput) await context.addInitScript({ path: path.join(__dirname, 'listenIn.js') });
     await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/])/, (route) => {
       faults.push(`Request to ${route.request().url()}`);
       return route.abort();
