@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppRoot } from '@/boot/AppRoot';
 import { beginLaunch } from '@/boot/launch';
@@ -11,11 +11,22 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
 }));
 
+// The library's Android entry requires native modules at import time.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // The router's test library mocks reanimated, and that mock lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
 /** Runs something, then lets promises settle and the screen catch up. */
 export const acting = (work = () => {}) => act(async () => void (await work()));
+
+export const pressControl = (role, name) =>
+  acting(() => void fireEvent.press(screen.getByRole(role, { name })));
+export const pressButton = (name) => pressControl('button', name);
 
 /** Launches the whole app, with its real routes, on a phone made of stand-ins. */
 export async function renderApp(route = '/', phone = createPhone()) {
