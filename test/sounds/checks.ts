@@ -1,5 +1,5 @@
 import { bandPass, filter, highPass } from '@/tools/sounds/kit/filters';
-import { loudness, mean, powerSteps } from '@/tools/sounds/kit/loudness';
+import { kWeighted, mean, measureGatedLoudness, powerSteps } from '@/tools/sounds/kit/loudness';
 import {
   add,
   eachChannel,
@@ -34,11 +34,18 @@ function blend(first: Mono, second: Mono, sign: 1 | -1) {
   return half;
 }
 
-/** The seam neither clicks nor falls below the quiet moments elsewhere in the bed. */
-export function seamFaults(bed: Stereo) {
-  const dips = [0.02, 0.2, 1].flatMap((seconds) => {
-    const [seam, ...elsewhere] = powerSteps(turnLoop(bed, -seconds / 2), seconds);
-    return atMost(1, powerDb(Math.min(...elsewhere) / seam), `dip of ${seconds} s at the seam, dB`);
+/** The seam has no sample jump, and is no quieter than the quietest window elsewhere in the bed. */
+export function findSeamFaults(bed: Stereo) {
+  const stepsPerSec = 100;
+  // The first second of the rotated loop is centered on the seam.
+  const steps = powerSteps(turnLoop(bed, -0.5), 1 / stepsPerSec);
+  const dips = [0.02, 0.2, 1].flatMap((windowSec) => {
+    const findMinPower = (powers: number[]) =>
+      Math.min(...runs(powers, windowSec * stepsPerSec).map(mean));
+    const marginSteps = Math.max(0, Math.round((0.5 - windowSec) * stepsPerSec));
+    const seamPower = findMinPower(steps.slice(marginSteps, stepsPerSec - marginSteps));
+    const dipDb = powerDb(findMinPower(steps.slice(stepsPerSec)) / seamPower);
+    return atMost(1, dipDb, `dip of ${windowSec} s at the seam, dB`);
   });
   return jumpsAtSeam(bed) ? ['jump at the seam', ...dips] : dips;
 }
@@ -85,13 +92,16 @@ export function takeFaults(take: Stereo) {
   ]);
 }
 
-/** Every sound lies in one window of 4 LU, and keeps its body on a speaker with no bass. */
-export function loudnessFaults(sound: Stereo) {
-  const full = loudness(sound);
-  const onPhone = loudness(eachChannel(sound, (channel) => filter(channel, highPass(300))));
+/** The loudness is within 2 LU of -25 LUFS, and a 300 Hz high-pass removes at most 10 LU. */
+export function findLoudnessFaults(sound: Stereo) {
+  const weighted = kWeighted(sound);
+  const fullBandLufs = measureGatedLoudness(weighted);
+  const highPassedLufs = measureGatedLoudness(
+    eachChannel(weighted, (channel) => filter(channel, highPass(300))),
+  );
   return [
-    ...atMost(2, Math.abs(full + 25), 'away from -25 LUFS, LU'),
-    ...atMost(10, full - onPhone, 'lost on a phone speaker, LU'),
+    ...atMost(2, Math.abs(fullBandLufs + 25), 'deviation from -25 LUFS, LU'),
+    ...atMost(10, fullBandLufs - highPassedLufs, 'loss on a phone speaker, LU'),
   ];
 }
 

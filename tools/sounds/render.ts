@@ -1,15 +1,12 @@
-import path from 'node:path';
-
 import { CATEGORIES, type Category } from '@/types/sound';
 
+import { SOUNDS_DIRECTORY } from './paths';
 import { asDecoded, encodeSound } from './pipeline/encode';
 import { brokenLimits } from './pipeline/limits';
 import { masterRecipe } from './pipeline/master';
 import { writeAudio, writeEntry } from './pipeline/publish';
 import type { Recipe } from './recipe';
 import { RECIPES } from './recipes';
-
-const SOUNDS_FOLDER = path.join(__dirname, '../../assets/sounds');
 
 function refuse(reason: string): void {
   console.error(reason);
@@ -20,8 +17,8 @@ async function renderSound(category: Category, recipe: Recipe): Promise<void> {
   const sound = await encodeSound(masterRecipe(recipe), recipe.quality);
   const faults = brokenLimits(asDecoded(sound));
   if (faults.length > 0) return refuse(`${recipe.id} was not written. ${faults.join(' ')}`);
-  const files = await writeAudio(SOUNDS_FOLDER, recipe.id, sound);
-  await writeEntry(SOUNDS_FOLDER, category, recipe.id, files);
+  const files = await writeAudio(SOUNDS_DIRECTORY, recipe.id, sound);
+  await writeEntry(SOUNDS_DIRECTORY, category, recipe.id, files);
   console.log(`Wrote ${recipe.id}`);
 }
 

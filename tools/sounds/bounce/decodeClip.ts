@@ -6,6 +6,7 @@ import { AudioBuffer } from 'node-web-audio-api';
 import { SAMPLE_RATE } from '@/types/units';
 
 import type { Stereo } from '../kit/signal';
+import { SOUNDS_DIRECTORY } from '../paths';
 import { decodeVorbis } from '../pipeline/vorbis';
 
 export function toAudioBuffer(sound: Stereo): AudioBuffer {
@@ -18,7 +19,10 @@ export function toAudioBuffer(sound: Stereo): AudioBuffer {
   return buffer;
 }
 
-export async function decodeClip({ assetPath }: { assetPath: string }): Promise<AudioBuffer> {
-  const file = await readFile(path.join(__dirname, '../../../assets/sounds', assetPath));
-  return toAudioBuffer(await decodeVorbis(file));
+export async function readClip({ assetPath }: { assetPath: string }): Promise<Stereo> {
+  return decodeVorbis(await readFile(path.join(SOUNDS_DIRECTORY, assetPath)));
+}
+
+export async function decodeClip(clip: { assetPath: string }): Promise<AudioBuffer> {
+  return toAudioBuffer(await readClip(clip));
 }

@@ -1,7 +1,16 @@
 import type { Seconds } from '@/types/units';
 
 import { filter, highPass, highShelf } from './filters';
-import { eachChannel, rms, toDb, toFrames, type Decibels, type Mono, type Stereo } from './signal';
+import {
+  eachChannel,
+  fromDb,
+  rms,
+  toDb,
+  toFrames,
+  type Decibels,
+  type Mono,
+  type Stereo,
+} from './signal';
 
 // The figures of ITU-R BS.1770.
 const K_WEIGHTING = [highShelf(1500, 4), highPass(38, 0.5)];
@@ -33,9 +42,9 @@ export function powerSteps([left, right]: Stereo, stepSec: Seconds): number[] {
 export const kWeighted = (sound: Stereo): Stereo =>
   eachChannel(sound, (channel) => filter(channel, ...K_WEIGHTING));
 
-/** Gated loudness in LUFS, of a sound that lasts 0.4 s or more. */
-export function loudness(sound: Stereo): Decibels {
-  const steps = powerSteps(kWeighted(sound), STEP_SEC);
+/** The gated loudness in LUFS of `weighted`, a sound that is already K-weighted. */
+export function measureGatedLoudness(weighted: Stereo): Decibels {
+  const steps = powerSteps(weighted, STEP_SEC);
   const blocks = steps
     .slice(STEPS_A_BLOCK - 1)
     .map((_, i) => mean(steps.slice(i, i + STEPS_A_BLOCK)));
@@ -43,6 +52,9 @@ export function loudness(sound: Stereo): Decibels {
     toLufs(mean(blocks.filter((power) => toLufs(power) > gate)));
   return over(over(ABSOLUTE_GATE_LUFS) + RELATIVE_GATE_LU);
 }
+
+/** Gated loudness in LUFS, of a sound that lasts 0.4 s or more. */
+export const loudness = (sound: Stereo): Decibels => measureGatedLoudness(kWeighted(sound));
 
 function valueBetween(signal: Mono, position: number): number {
   const last = Math.min(signal.length - 1, position + SINC_REACH);
@@ -54,9 +66,9 @@ function valueBetween(signal: Mono, position: number): number {
   return value;
 }
 
-/** The highest that the waveform reaches, between its samples too, in dBTP. */
-export function truePeak(sound: Stereo): Decibels {
-  let peak = 0;
+/** The inter-sample peak in dBTP, or `floorDb` if that is higher. A high floor saves time. */
+export function measureTruePeak(sound: Stereo, floorDb: Decibels = -Infinity): Decibels {
+  let peak = fromDb(floorDb);
   for (const channel of sound) {
     for (let i = 0; i < channel.length; i++) peak = Math.max(peak, Math.abs(channel[i]));
     for (let i = 0; i < channel.length; i++) {

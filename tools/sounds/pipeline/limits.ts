@@ -1,4 +1,4 @@
-import { truePeak } from '../kit/loudness';
+import { measureTruePeak } from '../kit/loudness';
 import { durationOf } from '../kit/signal';
 import { renderAtMeanPace, type SoundAudio } from './perform';
 
@@ -14,7 +14,7 @@ export function brokenLimits(audio: SoundAudio): string[] {
   const bedSec = audio.bed ? durationOf(audio.bed[0]) : 0;
   const takesSec = audio.takes?.clips.map(([left]) => durationOf(left)) ?? [];
   const totalSec = takesSec.reduce((sum, seconds) => sum + seconds, bedSec);
-  const peak = truePeak(renderAtMeanPace(audio));
+  const peak = measureTruePeak(renderAtMeanPace(audio), HIGHEST_PEAK_DB - 1);
   return [
     audio.bed && bedSec < SHORTEST_BED_SEC && `The bed is under ${SHORTEST_BED_SEC} s.`,
     audio.takes && takesSec.length < FEWEST_TAKES && `It has under ${FEWEST_TAKES} takes.`,

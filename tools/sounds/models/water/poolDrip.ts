@@ -1,6 +1,6 @@
 import type { Millimeters } from '../../kit/bubble';
 import { modulate } from '../../kit/curves';
-import { truePeak } from '../../kit/loudness';
+import { measureTruePeak } from '../../kit/loudness';
 import { decayed } from '../../kit/modes';
 import { shapedNoise, spectrumThrough } from '../../kit/noise';
 import { place, type Position } from '../../kit/place';
@@ -45,5 +45,5 @@ export function renderPoolDrip(random: Random, pool: DripPool): Stereo {
 
   const reflected = inSpace(random, place(drip, pool), NEARBY_ROCKS);
   // The impact's gain is Gaussian. Normalizing the peak to 1 / distanceM removes its outliers.
-  return scaleStereo(reflected, fromDb(-truePeak(reflected)) / pool.distanceM);
+  return scaleStereo(reflected, fromDb(-measureTruePeak(reflected)) / pool.distanceM);
 }
