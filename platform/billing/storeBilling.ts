@@ -40,10 +40,11 @@ function ownershipOf(purchases: Purchase[]): Ownership {
   return NOT_OWNED;
 }
 
-/** Connects before every request, since Google Play drops a connection without a word. */
-async function askStore<T>(request: () => Promise<T>): Promise<T> {
+/** Connects before every `request`, because Google Play drops connections silently. */
+async function sendRequest<T>(request: () => Promise<T>): Promise<T> {
   try {
-    await initConnection();
+    // On iOS, a failed connection resolves to false instead of rejecting.
+    if (!(await initConnection())) throw new BillingError('unavailable');
     return await request();
   } catch (error) {
     throw asBillingError(error);
@@ -66,19 +67,20 @@ function showPaymentSheet(): Promise<Purchase> {
 /** Billing through the App Store or Google Play, with no server between. */
 export const storeBilling: Billing = {
   getProduct: () =>
-    askStore(async () => {
+    sendRequest(async () => {
       const products = await fetchProducts({ skus: [PRODUCT_ID], type: 'in-app' });
       const price = products?.at(0)?.displayPrice;
       if (!price) throw new BillingError('unavailable');
       return { price };
     }),
-  buy: () => askStore(async () => ownershipOf([await showPaymentSheet()])),
+  buy: () => sendRequest(async () => ownershipOf([await showPaymentSheet()])),
   restore: () =>
-    askStore(async () => {
+    sendRequest(async () => {
       await restorePurchases();
       return ownershipOf(await getAvailablePurchases());
     }),
-  check: () => askStore(async () => ownershipOf(await getAvailablePurchases())).catch(() => null),
+  check: () =>
+    sendRequest(async () => ownershipOf(await getAvailablePurchases())).catch(() => null),
   onPurchase(listener) {
     const subscription = purchaseUpdatedListener((purchase) => {
       if (isPaid(purchase)) listener(accept(purchase));
