@@ -1,5 +1,7 @@
 import { STARTER_MIX } from '@/data/starterMix';
 
+import { receiveSync } from './syncEvents';
+
 const FREE = ['drizzle', 'owl', 'campfire', 'brown-noise'];
 const ONE_MINUTE = { mode: 'duration', minutes: 1, time: { hour: 7, minute: 0 } };
 
@@ -81,6 +83,12 @@ export const OTHERS = {
     expected.isUnlocked = true;
     return phone.services.unlock.buy();
   },
+  async restorePurchase({ phone, expected }) {
+    expected.isUnlocked = true;
+    await phone.billing.buy();
+    await phone.services.unlock.restore();
+  },
+  receiveSync,
   addLayer: ({ phone, pick }) => phone.services.draft.addSound(phone.sound(pick(FREE))),
   moveLayer: ({ phone, pick }) =>
     phone.services.draft.changeLayer(pick(phone.draft().layers)?.id, { x: 1 }),

@@ -48,6 +48,7 @@ async function runSequence(steps, plantFault) {
     await settle();
     if (wasSilent && !expected.isPlaying) check(phone, expected, name);
     await phone.pass(0.5);
+    if (expected.waiting && expected.now() >= expected.waiting.until) expected.waiting = null;
     if (expected.now() >= expected.timerEnd) expected.withdraw();
     check(phone, expected, name);
   }
