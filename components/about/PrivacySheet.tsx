@@ -20,8 +20,9 @@ const TOPICS = [
 export function PrivacySheet(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('about.privacy.title')} subtitle={t('about.privacy.summary')}>
+    <Sheet title={t('about.privacy.title')}>
       <ReadingPane>
+        <AppText tone="quiet">{t('about.privacy.summary')}</AppText>
         {TOPICS.map(([topic, icon]) => (
           <View key={topic} style={styles.topic}>
             <IconBadge icon={icon} size={36} />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useRadioGroup } from '@/components/ui/useRadioGroup';
-import { paletteFor, radius, themedStyles, usePalette } from '@/theme';
+import { paletteFor, radius, size, themedStyles, usePalette } from '@/theme';
 import { type Accent, ACCENTS } from '@/types/settings';
 
 interface Props {
@@ -38,7 +38,14 @@ export function AccentPicker({ value, onChange }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    // On a narrow phone, the row extends evenly into its parent's padding.
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: ACCENTS.length * size.target,
+  },
   ring: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.pill },
   selected: { borderColor: palette.accent },
   swatch: {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
@@ -32,9 +31,11 @@ export function AppearanceGroup(): ReactElement {
         <ListRow
           icon="palette"
           title={t('settings.accent')}
-          trailing={<AppText tone="quiet">{t(`settings.accents.${accent}`)}</AppText>}
+          detail={t(`settings.accents.${accent}`)}
         />
-        <AccentPicker value={accent} onChange={setAccent} />
+        <View style={styles.accents}>
+          <AccentPicker value={accent} onChange={setAccent} />
+        </View>
       </View>
     </RowGroup>
   );
@@ -42,5 +43,6 @@ export function AppearanceGroup(): ReactElement {
 
 const styles = StyleSheet.create({
   choice: { paddingBottom: space.x4 },
+  accents: { paddingHorizontal: space.x3 },
   themes: { marginHorizontal: space.x4 },
 });

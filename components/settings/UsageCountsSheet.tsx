@@ -27,11 +27,12 @@ export function UsageCountsSheet(): ReactElement {
   const counts = useUsageCounts();
 
   return (
-    <Sheet title={t('settings.usage.counted')} subtitle={t('settings.usage.summary')}>
+    <Sheet title={t('settings.usage.counted')}>
       {counts === 'failed' ? (
         <InlineNotice level="error" message={t('settings.loadFailed')} />
       ) : (
         <ReadingPane>
+          <AppText tone="quiet">{t('settings.usage.summary')}</AppText>
           <RowGroup>
             {USAGE_EVENTS.map((event) => (
               <ListRow

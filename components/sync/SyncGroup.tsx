@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ListRow } from '@/components/ui/ListRow';
 import { OnOffSwitch } from '@/components/ui/OnOffSwitch';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useSync } from '@/hooks/useSync';
 import type { SyncStatus } from '@/stores/sync';
-import { type IconName, space } from '@/theme';
+import { type IconName, space, usePalette } from '@/theme';
 
 const ICONS: Record<SyncStatus, IconName> = {
   off: 'cloud-outline',
@@ -55,15 +56,31 @@ export function SyncGroup(): ReactElement {
               action={isRetryable ? { label: t('common.retry'), onPress: retrySync } : undefined}
             />
           )}
-          <AppText variant="detail" tone="quiet">
-            {t(`sync.${kind}.description`)} {t('sync.excluded')}
-          </AppText>
+          <SyncNote icon="sync" text={t(`sync.${kind}.description`)} />
+          <SyncNote icon="cellphone" text={t('sync.excluded')} />
         </View>
       </View>
     </RowGroup>
   );
 }
 
+function SyncNote({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const { quiet } = usePalette();
+  return (
+    <View style={styles.note}>
+      <View style={styles.noteIcon}>
+        <Icon name={icon} size={18} color={quiet} />
+      </View>
+      <AppText variant="detail" tone="quiet" style={styles.noteText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   notes: { gap: space.x3, paddingHorizontal: space.x4, paddingBottom: space.x4 },
+  note: { flexDirection: 'row', gap: space.x3 },
+  noteIcon: { width: 36, alignItems: 'center' },
+  noteText: { flex: 1 },
 });
