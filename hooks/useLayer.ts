@@ -43,12 +43,12 @@ export function useLayer(layerId: string): EditableLayer | null {
   }, [applyChange, library, settings, t]);
 }
 
-/** Re-renders the caller on every frame of a drag. */
-export function useLayerPosition(layerId: string): Position {
+/** Returns `frozenPosition` while it is set, so that a drag does not re-render the caller. */
+export function useLayerPosition(layerId: string, frozenPosition: Position | null): Position {
   return useStore(
     useApp().stores.drafts,
     useShallow((drafts) => {
-      const { x = 0, y = 0 } = findLayer(drafts, layerId) ?? {};
+      const { x = 0, y = 0 } = frozenPosition ?? findLayer(drafts, layerId) ?? {};
       return { x, y };
     }),
   );

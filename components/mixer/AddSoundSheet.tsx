@@ -9,6 +9,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCloseThen } from '@/components/ui/SheetSlot';
 import { useDraft } from '@/hooks/useDraft';
+import { useSheets } from '@/hooks/useSheets';
 import { useSoundSections } from '@/hooks/useSoundSections';
 import { space } from '@/theme';
 import { MAX_LAYERS } from '@/types/mix';
@@ -18,6 +19,7 @@ import { PickerGrid } from './PickerGrid';
 /** Adds sounds to the draft. It stays open, so that several can be added in one visit. */
 export function AddSoundSheet(): ReactElement {
   const { t } = useTranslation();
+  const { open } = useSheets();
   const closeThen = useCloseThen();
   const layerCount = useDraft().layerIds.length;
   const [searchText, setSearchText] = useState('');
@@ -25,12 +27,20 @@ export function AddSoundSheet(): ReactElement {
   const sections = useSoundSections(query);
 
   const footer = (
-    <View style={styles.row}>
+    <View style={styles.footer}>
       <PillButton
+        compact
+        variant="glass"
+        label={t('own.add.title')}
+        onPress={() => open({ name: 'addAudio' })}
+        style={styles.button}
+      />
+      <PillButton
+        compact
         variant="glass"
         label={t('mixer.picker.done')}
         onPress={closeThen()}
-        style={styles.fill}
+        style={styles.button}
       />
       {layerCount > 0 && <MainPlayButton />}
     </View>
@@ -43,14 +53,12 @@ export function AddSoundSheet(): ReactElement {
       subtitle={t('mixer.picker.layerCount', { count: layerCount, max: MAX_LAYERS })}
       footer={footer}
     >
-      <View style={[styles.row, styles.search]}>
-        <SearchField
-          label={t('library.searchField')}
-          value={searchText}
-          onChangeText={setSearchText}
-          style={styles.fill}
-        />
-      </View>
+      <SearchField
+        label={t('library.searchField')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
       {sections.length > 0 ? (
         <PickerGrid key={query} sections={sections} />
       ) : (
@@ -61,7 +69,7 @@ export function AddSoundSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.x2 },
-  search: { paddingHorizontal: space.side, paddingVertical: space.x1 },
-  fill: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.x2 },
+  button: { flexGrow: 1 },
+  search: { marginHorizontal: space.side, marginVertical: space.x1 },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useCallback } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { type EditableLayer, useLayer, useLayerPosition } from '@/hooks/useLayer';
+import { type EditableLayer, useLayer } from '@/hooks/useLayer';
 import { radius, themedStyles } from '@/theme';
 
 import type { PadGeometry } from './geometry';
@@ -26,11 +26,10 @@ export const PadLayer = memo(function PadLayer(props: Props): ReactElement | nul
 function DraggableLayer(props: Props & { layer: EditableLayer }): ReactElement {
   const { layer, layerId, iconSize, unitRadius, isSelected, onSelect } = props;
   const styles = useStyles();
-  const storedPosition = useLayerPosition(layerId);
   const selectLayer = useCallback(() => onSelect(layerId), [layerId, onSelect]);
 
-  const { gesture, position } = usePadDrag({
-    storedPosition,
+  const { gesture, storedPosition, position } = usePadDrag({
+    layerId,
     unitRadius,
     onTouch: selectLayer,
     onMove: layer.applyChange,

@@ -4,6 +4,7 @@ import { type SharedValue, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useApp } from '@/hooks/useApp';
+import { useLayerPosition } from '@/hooks/useLayer';
 import { getPadZone, type PadZone, snapPosition } from '@/rules/pad';
 import { clampToCircle } from '@/rules/placement';
 import { durationMs } from '@/theme';
@@ -13,7 +14,7 @@ import type { Position } from '@/types/mix';
 const ACTIVATION_DISTANCE = 4;
 
 interface Options {
-  storedPosition: Position;
+  layerId: string;
   unitRadius: number;
   /** Both callbacks must be stable, or each render rebuilds the gesture. */
   onTouch: () => void;
@@ -22,19 +23,23 @@ interface Options {
 
 interface PadDrag {
   gesture: PanGesture;
+  /** The draft's position. During a drag, it stays at the position where the drag began. */
+  storedPosition: Position;
   /** The pointer's position during a drag, and otherwise `storedPosition`. */
   position: SharedValue<Position>;
 }
 
 /** Tracks the drag of one icon on the UI thread. */
-export function usePadDrag({ storedPosition, unitRadius, onTouch, onMove }: Options): PadDrag {
+export function usePadDrag({ layerId, unitRadius, onTouch, onMove }: Options): PadDrag {
   const { vibrate } = useApp().device;
+  // React state, so that it is cleared only after the JS thread has handled every queued move.
+  const [dragStartPosition, setDragStartPosition] = useState<Position | null>(null);
+  const isDragging = dragStartPosition !== null;
+  const storedPosition = useLayerPosition(layerId, dragStartPosition);
   const position = useSharedValue(storedPosition);
   /** The window coordinates at which the pointer would put the icon at the center. */
   const origin = useSharedValue({ x: 0, y: 0 });
   const zone = useSharedValue<PadZone>('interior');
-  // React state, so that it turns false only after the JS thread has handled every queued move.
-  const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
     if (!isDragging) position.set(withTiming(storedPosition, { duration: durationMs.quick }));
@@ -57,6 +62,7 @@ export function usePadDrag({ storedPosition, unitRadius, onTouch, onMove }: Opti
     }
 
     return Gesture.Pan()
+      .withTestId(layerId)
       .minDistance(ACTIVATION_DISTANCE)
       .onBegin(({ absoluteX, absoluteY }) => {
         const { x, y } = position.get();
@@ -65,15 +71,15 @@ export function usePadDrag({ storedPosition, unitRadius, onTouch, onMove }: Opti
         scheduleOnRN(onTouch);
       })
       .onStart((event) => {
-        scheduleOnRN(setIsDragging, true);
+        scheduleOnRN(setDragStartPosition, position.get());
         trackPointer(event);
       })
       .onUpdate(trackPointer)
       .onEnd(() => {
         scheduleOnRN(onMove, snapPosition(position.get()));
-        scheduleOnRN(setIsDragging, false);
+        scheduleOnRN(setDragStartPosition, null);
       });
-  }, [onMove, onTouch, origin, position, unitRadius, vibrate, zone]);
+  }, [layerId, onMove, onTouch, origin, position, unitRadius, vibrate, zone]);
 
-  return { gesture, position };
+  return { gesture, storedPosition, position };
 }
