@@ -6,7 +6,7 @@ export const TAP_SLOP = 16;
 /** What each platform's `useTapOnly` gives. Only a browser knows `delayPressIn`. */
 export type TapProps = Pick<
   PressableProps,
-  'onPress' | 'onPointerDown' | 'onTouchStart' | 'onTouchMove'
+  'onPress' | 'onPointerDown' | 'onPointerMove' | 'onTouchStart' | 'onTouchMove'
 > & {
   delayPressIn?: number;
 };

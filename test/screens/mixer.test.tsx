@@ -4,11 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { STARTER_MIX } from '@/data/starterMix';
 import { addSounds, addUserSound, getSoundIds, openStarterMix } from '@/test/support/mixer';
-import { acting, renderApp } from '@/test/support/renderApp';
+import { acting, pressButton, pressControl, renderApp } from '@/test/support/renderApp';
 
 const [RAIN_LAYER] = STARTER_MIX.layers;
-
-const pressButton = (name) => acting(() => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderStarterMix() {
   const phone = await renderApp('/mixer');
@@ -21,7 +19,7 @@ describe('the Spatial Pad', () => {
 
   beforeEach(async () => {
     phone = await renderStarterMix();
-    await acting(() => fireEvent.press(screen.getByText('Spatial Pad')));
+    await pressControl('radio', 'Spatial Pad');
   });
 
   const fireAction = (label, actionName) =>
@@ -59,7 +57,7 @@ test('Layer Settings hides the spacing once a layer is Continuous', async () => 
   await renderStarterMix();
   await pressButton('Layer Settings for Rolling Thunder');
   expect(screen.getByLabelText('Minimum spacing')).toHaveAccessibilityValue({ now: 40 });
-  await acting(() => fireEvent.press(screen.getByText('Continuous')));
+  await pressControl('radio', 'Continuous');
   expect(screen.queryByLabelText('Minimum spacing')).toBeNull();
 });
 

@@ -3,11 +3,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { STARTER_MIX } from '@/data/starterMix';
 import { aLayer, aMix } from '@/test/support/records';
 import { saveReminder } from '@/test/support/reminders';
-import { acting, renderApp } from '@/test/support/renderApp';
+import { acting, pressButton, renderApp } from '@/test/support/renderApp';
 
 let phone;
 
-const pressButton = (name) => acting(() => fireEvent.press(screen.getByRole('button', { name })));
 const storeMix = (mix) => acting(() => phone.stores.mixes.setState({ [mix.id]: mix }));
 
 async function chooseMenuItem(itemName, mixName = STARTER_MIX.name) {
