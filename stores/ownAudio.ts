@@ -34,6 +34,8 @@ export interface PreviewSession {
   sound: UserSound;
   /** False when a saved sound is trimmed again. */
   isNew: boolean;
+  /** True when Add Audio was opened from the Mixer's picker. */
+  isForMix: boolean;
   /** Explains why a recording stopped, if the user did not stop it. */
   notice: string | null;
 }

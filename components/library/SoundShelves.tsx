@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
-import { FlatList, type ListRenderItem, useWindowDimensions, View } from 'react-native';
+import { FlatList, Keyboard, type ListRenderItem, useWindowDimensions, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
 import { useSoundAddedEvent } from '@/hooks/usePreview';
@@ -54,7 +54,8 @@ export function SoundShelves({ sections, footer }: Props): ReactElement {
         windowSize={SCREENS_KEPT}
         onScroll={follow}
         scrollEventThrottle={32}
-        keyboardDismissMode="on-drag"
+        // In a browser, `keyboardDismissMode` would also blur inputs on a programmatic scroll.
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={<ListEnd>{footer}</ListEnd>}
       />

@@ -62,7 +62,9 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
             {note}
           </AppText>
         )}
-        <View style={styles.corner}>
+        <View
+          style={[styles.status, sound.kind === 'own' ? styles.statusBottom : styles.statusTop]}
+        >
           {sound.availability === 'locked' && (
             <View id={noteId} role="img" aria-label={t('library.availability.locked')}>
               <Icon name="lock" size={16} color={palette.quiet} />
@@ -100,15 +102,16 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.medium,
   },
   name: { maxWidth: '100%', marginTop: 6 },
-  corner: {
+  status: {
     position: 'absolute',
-    top: 10,
     left: 10,
     width: 20,
     height: 20,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  details: { position: 'absolute', bottom: -1, right: -1, outlineOffset: -6 },
+  statusTop: { top: 10 },
+  statusBottom: { bottom: 10 },
+  details: { position: 'absolute', top: -1, left: -1, outlineOffset: -6 },
   heart: { position: 'absolute', top: -1, right: -1, outlineOffset: -6 },
 }));

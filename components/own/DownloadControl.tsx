@@ -11,7 +11,7 @@ import type { DownloadProgress } from '@/stores/ownAudio';
 import { space } from '@/theme';
 import type { Bytes } from '@/types/units';
 
-const formatMegabytes = (size: Bytes): string => (size / MEGABYTE).toFixed(1);
+const formatMegabytes = (size: Bytes): string => (size / MEGABYTE).toFixed(size < MEGABYTE ? 2 : 1);
 
 interface Props {
   progress: DownloadProgress | null;

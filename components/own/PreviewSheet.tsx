@@ -20,7 +20,7 @@ export function PreviewSheet(): ReactElement | null {
   const { session, saveSound, discardChanges } = usePreview();
   const [initialSound] = useState(session?.sound);
   const [name, setName] = useState(initialSound?.name ?? '');
-  const [isAddedToMix, setIsAddedToMix] = useState(false);
+  const [isAddedToMix, setIsAddedToMix] = useState(session?.isForMix ?? false);
   if (!session) return null;
 
   const { sound, isNew, notice } = session;
@@ -43,8 +43,9 @@ export function PreviewSheet(): ReactElement | null {
       }
     >
       {notice && <InlineNotice level="warning" message={notice} />}
-      <PreviewPlayer sound={sound} />
+      {/* Above the player, so that the keyboard does not cover it on a small screen. */}
       <SoundNameField value={name} onChangeText={setName} />
+      <PreviewPlayer sound={sound} />
       {isNew && (
         <RowGroup>
           <ListRow

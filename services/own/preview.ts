@@ -48,7 +48,7 @@ export function createPreview(
 ): Preview {
   const { archive, audioDirectory, clock, say, t } = core;
   const { playback, preview, sheets, userSounds } = core.stores;
-  const { open, close } = sheets.getState();
+  const { open, close, isOpen } = sheets.getState();
   /** Null once the sheet closes. The store keeps its copy for the exit animation. */
   let session: PreviewSession | null = null;
   let cancelTrimUpdate: Cancel | undefined;
@@ -78,9 +78,9 @@ export function createPreview(
     }
   }
 
-  function startSession(newSession: PreviewSession): void {
+  function startSession(options: Omit<PreviewSession, 'isForMix'>): void {
     for (const name of ['preview', 'record', 'link', 'addAudio'] as const) close(name);
-    session = newSession;
+    session = { ...options, isForMix: isOpen('addSound') };
     preview.setState({ session, peaks: null, positionSec: session.sound.trimStartSec });
     open({ name: 'preview' });
     void loadPeaks(session.sound);

@@ -28,6 +28,11 @@ export function parseSoundId(fileName: string): string {
   return fileName.split('.')[0];
 }
 
+/** A browser fetches dynamic imports, so they fail offline. */
+function throwOfflineError(cause: unknown): never {
+  throw new ImportError('offline', {}, { cause });
+}
+
 function assertDurationRange(durationSec: Seconds): void {
   if (durationSec < MIN_DURATION_SEC) throw new ImportError('tooShort');
   assertDurationLimit(durationSec);
@@ -56,7 +61,7 @@ export function createIngester(directory: AudioDirectory, decoder: AudioDecoder)
         const temporaryName = `${soundId}.part`;
         await storeFile(temporaryName);
         // A dynamic import keeps the parsers and decoders out of the launch path.
-        const { normalizeFile } = await import('./normalizeFile');
+        const { normalizeFile } = await import('./normalizeFile').catch(throwOfflineError);
         const { localPath, throwDecodeError } = await normalizeFile(
           directory,
           temporaryName,
