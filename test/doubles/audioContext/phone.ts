@@ -51,7 +51,7 @@ export class AudioContext extends SimulatedContext {
   maxQueuedEvents = 64;
 
   createBufferSource = () => new PhoneSource(this, 'BufferSource');
-  createMediaElementSource = (handle) => handle.route();
+  createMediaElementSource = (handle) => handle.createSourceNode();
   createBufferQueueSource = () => new QueueSource(this, 'Queue');
   createBuffer = (_channels, length) => ({
     length,

@@ -5,8 +5,9 @@ import { createPhone } from '@/test/support/phone';
 
 import { ANY_TIME, OTHERS, TAPS } from './events';
 import { Expectation } from './expectation';
+import { OWN_AUDIO_EVENTS } from './ownAudioEvents';
 
-const EVENTS = { ...TAPS, ...OTHERS, ...ANY_TIME };
+const EVENTS = { ...TAPS, ...OTHERS, ...OWN_AUDIO_EVENTS, ...ANY_TIME };
 
 const sequences = fc.array(
   fc.record({
@@ -19,6 +20,8 @@ const sequences = fc.array(
 
 async function runSequence(steps, plantFault) {
   const phone = createPhone();
+  // Short user files keep their decoding cheap.
+  phone.audioOutput.ownDurationSec = 0.2;
   const expected = new Expectation(phone.clock);
   let heldLoads = [];
   const finishLoads = () => heldLoads.splice(0).forEach((finish) => finish());
