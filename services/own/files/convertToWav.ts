@@ -32,8 +32,8 @@ async function openAiffDecoder(file: ReadableFile): Promise<ChunkDecoder> {
   const decoder = createAiffDecoder();
   // The library decodes the signed samples of 8-bit AIFF as unsigned.
   const hasWrongSign = header.bitsPerSample === 8 && AIFF_INTEGER_PCM.includes(header.compression);
-  // The library also decodes any tag after the audio as samples. A piped encoder writes a count of 0.
-  let remainingFrames = header.frameCount || Infinity;
+  // The library also decodes any tag after the audio as samples.
+  let remainingFrames = header.frameCount;
 
   return (chunk) => {
     const { channelData, sampleRate } = decoder.decode(chunk);
