@@ -7,9 +7,11 @@ import type { Core } from '@/services/core';
 import type { Collection } from '@/stores/archive/archive';
 import type { Snapshot } from '@/types/snapshot';
 
-/** Skips an empty update, which would notify subscribers and schedule another sync. */
+/** Skips unchanged records: every store update schedules another cycle, so they would loop. */
 function upsertRecords<T>(collection: Collection<T>, records: Record<string, T>): void {
-  if (Object.keys(records).length > 0) collection.setState(records);
+  const stored = collection.getState();
+  const changed = Object.entries(records).filter(([id, record]) => !isEqual(record, stored[id]));
+  if (changed.length > 0) collection.setState(Object.fromEntries(changed));
 }
 
 /** Merges `remote` into the stores synchronously, and returns the merged snapshot. */

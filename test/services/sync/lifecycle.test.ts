@@ -3,10 +3,12 @@ import { createTestCloud } from '@/test/standIns/syncStore';
 import { launchPhone } from '@/test/support/phone';
 import {
   addMix,
+  addUserSound,
   getMix,
   getSyncStatus,
   launchSyncedPair,
   listMixNames,
+  setMixSounds,
   waitForSync,
 } from '@/test/support/sync';
 
@@ -69,6 +71,21 @@ describe('writes', () => {
     for (const name of ['One', 'Two', 'Three']) addMix(first, name);
     await syncBoth();
     expect(cloud.writeLog).toHaveLength(initialCount + 1);
+  });
+
+  test('storage writes stop after both devices delete a mix that one had withdrawn', async () => {
+    const id = addMix(first, 'Evening');
+    await syncBoth();
+    setMixSounds(first, id, [addUserSound(first)]);
+    first.services.mixes.remove(id);
+    await second.pass(5);
+    second.services.mixes.remove(id);
+    await second.pass(5);
+    await first.pass(5);
+
+    const expected = first.storage.writeCount;
+    await first.pass(5);
+    expect(first.storage.writeCount).toBe(expected);
   });
 
   test('moving to the background writes a pending edit without a timer', async () => {
