@@ -16,7 +16,7 @@ import {
   openingFaults,
   findSeamFaults,
   slopeFaults,
-  stereoFaults,
+  findStereoFaults,
   takeFaults,
 } from './checks';
 
@@ -144,19 +144,19 @@ describe('the stereo check', () => {
   const [left, right] = excerpt;
 
   test('accepts partly correlated channels', () => {
-    expect(stereoFaults(excerpt)).toEqual([]);
+    expect(findStereoFaults(excerpt)).toEqual([]);
   });
 
   test('detects identical channels', () => {
-    expectFault(stereoFaults([left, left]), 'narrow');
+    expectFault(findStereoFaults([left, left]), 'narrow');
   });
 
   test('detects channels of opposite polarity', () => {
-    expectFault(stereoFaults([left, scale(left, -1)]), 'cancels in mono');
+    expectFault(findStereoFaults([left, scale(left, -1)]), 'cancels in mono');
   });
 
   test('detects a channel imbalance of 6 dB', () => {
-    expectFault(stereoFaults([left, scale(right, 0.5)]), 'lopsided');
+    expectFault(findStereoFaults([left, scale(right, 0.5)]), 'imbalance');
   });
 });
 

@@ -34,18 +34,30 @@ function blend(first: Mono, second: Mono, sign: 1 | -1) {
   return half;
 }
 
+const SEAM_STEP_SEC = 0.01;
+
+/** The lowest mean of `values` over windows of `windowSize` that overlap by half. */
+function findMinWindowMean(values: number[], windowSize: number) {
+  let minMean = Infinity;
+  for (let start = 0; start + windowSize <= values.length; start += windowSize / 2) {
+    minMean = Math.min(minMean, mean(values.slice(start, start + windowSize)));
+  }
+  return minMean;
+}
+
 /** The seam has no sample jump, and is no quieter than the quietest window elsewhere in the bed. */
 export function findSeamFaults(bed: Stereo) {
-  const stepsPerSec = 100;
   // The first second of the rotated loop is centered on the seam.
-  const steps = powerSteps(turnLoop(bed, -0.5), 1 / stepsPerSec);
+  const rotated = turnLoop(bed, -0.5);
+  const steps = powerSteps(rotated, SEAM_STEP_SEC);
+  const countSteps = (seconds: number) => Math.round(seconds / SEAM_STEP_SEC);
   const dips = [0.02, 0.2, 1].flatMap((windowSec) => {
-    const findMinPower = (powers: number[]) =>
-      Math.min(...runs(powers, windowSec * stepsPerSec).map(mean));
-    const marginSteps = Math.max(0, Math.round((0.5 - windowSec) * stepsPerSec));
-    const seamPower = findMinPower(steps.slice(marginSteps, stepsPerSec - marginSteps));
-    const dipDb = powerDb(findMinPower(steps.slice(stepsPerSec)) / seamPower);
-    return atMost(1, dipDb, `dip of ${windowSec} s at the seam, dB`);
+    const marginSec = Math.max(0, 0.5 - windowSec);
+    const nearSeam = steps.slice(countSteps(marginSec), countSteps(1 - marginSec));
+    const [seamPower, elsewherePower] = [nearSeam, steps.slice(countSteps(1))].map((powers) =>
+      findMinWindowMean(powers, countSteps(windowSec)),
+    );
+    return atMost(1, powerDb(elsewherePower / seamPower), `dip of ${windowSec} s at the seam, dB`);
   });
   return jumpsAtSeam(bed) ? ['jump at the seam', ...dips] : dips;
 }
@@ -105,13 +117,22 @@ export function findLoudnessFaults(sound: Stereo) {
   ];
 }
 
-/** The channels differ, and do not cancel when summed. */
-export function stereoFaults(sound: Stereo) {
-  const middleOverSide = toDb(rms(blend(...sound, 1)) / rms(blend(...sound, -1)));
+/** The channels are balanced, differ from each other, and do not cancel in a mono downmix. */
+export function findStereoFaults([left, right]: Stereo) {
+  let leftEnergy = 0;
+  let rightEnergy = 0;
+  let crossEnergy = 0;
+  for (let i = 0; i < left.length; i++) {
+    leftEnergy += left[i] * left[i];
+    rightEnergy += right[i] * right[i];
+    crossEnergy += 2 * left[i] * right[i];
+  }
+  const totalEnergy = leftEnergy + rightEnergy;
+  const midToSideDb = powerDb((totalEnergy + crossEnergy) / (totalEnergy - crossEnergy));
   return [
-    ...atMost(14, middleOverSide, 'narrow: middle over side, dB'),
-    ...atMost(0.5, -middleOverSide, 'cancels in mono: side over middle, dB'),
-    ...atMost(3, Math.abs(toDb(rms(sound[0]) / rms(sound[1]))), 'lopsided, dB'),
+    ...atMost(14, midToSideDb, 'narrow: mid-to-side ratio, dB'),
+    ...atMost(0.5, -midToSideDb, 'cancels in mono: side-to-mid ratio, dB'),
+    ...atMost(3, Math.abs(powerDb(leftEnergy / rightEnergy)), 'channel imbalance, dB'),
   ];
 }
 

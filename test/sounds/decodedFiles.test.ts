@@ -12,7 +12,7 @@ import {
   openingFaults,
   findSeamFaults,
   slopeFaults,
-  stereoFaults,
+  findStereoFaults,
   takeFaults,
 } from './checks';
 
@@ -52,7 +52,7 @@ describe.each(CATALOGUE)('$id', (sound) => {
   });
 
   test('has stereo width that survives a mono downmix', () => {
-    expect(stereoFaults(performance)).toEqual([]);
+    expect(findStereoFaults(performance)).toEqual([]);
   });
 
   test('has no DC offset', () => {
