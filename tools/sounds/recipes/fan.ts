@@ -3,7 +3,7 @@ import type { Hertz } from '@/types/units';
 import { bell, lowPass, type Biquad } from '../kit/filters';
 import { SPEED_OF_SOUND_M_PER_SEC } from '../kit/place';
 import type { Decibels, Meters } from '../kit/signal';
-import { createFanBed } from '../models/fan';
+import { createFanBed } from '../models/fan/fan';
 import type { Recipe } from '../recipe';
 
 /** Magnetic force on a motor's core peaks twice in each cycle of 60 Hz mains. */

@@ -1,77 +1,35 @@
-import type { Gap } from '@/types/sound';
-import type { Seconds } from '@/types/units';
-
 import { bell, highShelf } from '../kit/filters';
-import { mix } from '../kit/signal';
 import { OPEN_GROUND, SMALL_ROOM } from '../kit/space';
-import { renderDraught, type Draught } from '../models/draught';
-import { renderFire, type Fire } from '../models/fire';
 import {
   renderIronTicks,
   renderLogSettling,
   renderPop,
   renderSplit,
   renderSteamJet,
-  type FireEvent,
-} from '../models/fireEvents';
+} from '../models/fire/fireEvents';
+import { createFireRecipe } from '../models/fire/fireScene';
 import type { Recipe } from '../recipe';
 
-interface FireScene extends Fire {
-  loopSec: Seconds;
-  draught?: Draught;
-  /** The takes cycle through these, each with its own random stream. */
-  events: FireEvent[];
-  gap: Gap;
-}
-
-const TAKE_COUNT = 12;
-
-function createFireRecipe(
-  id: string,
-  { loopSec, draught, events, gap, ...fire }: FireScene,
-): Recipe {
-  return {
-    id,
-    peakCeilingDb: -6,
-    bed: {
-      seconds: loopSec,
-      render: (random, seconds) => {
-        const sound = renderFire(random, seconds, fire);
-        return draught
-          ? mix(sound, renderDraught(random.fork('draught'), seconds, draught))
-          : sound;
-      },
-    },
-    takes: {
-      count: TAKE_COUNT,
-      gap,
-      render: (random, index) => events[index % events.length](random, fire),
-    },
-  };
-}
+const SNAPS = { chainProbability: 0.5, tearSec: 0.016 };
+const SIZZLE = { chainProbability: 0.5, tearSec: 0.004 };
+const LOG_MODES = { rangeHz: [220, 1100], decayCycles: 18 } as const;
+/** Charcoal is stiff, light and weakly damped, so it rings like glass. */
+const CHARCOAL_MODES = { rangeHz: [2500, 10_000], decayCycles: 40 } as const;
 
 export const fireRecipes: Recipe[] = [
   createFireRecipe('campfire', {
     loopSec: 42.2,
-    flame: { diameterM: 0.5, roar: { kneeHz: 150, riseDb: 8, fallDb: 13 }, lapDb: 3 },
+    flame: { diameterM: 0.5, roar: { kneeHz: 125, riseDb: 8, fallDb: 14 }, lapDb: 4 },
     snaps: {
+      ...SNAPS,
       clustersPerSec: 4,
-      chainProbability: 0.5,
       minSize: 0.06,
       centerHz: 2600,
-      tearSec: 0.016,
-      bodyDb: 4,
+      body: { ...LOG_MODES, gain: 0.3 },
       levelDb: 23,
     },
-    sizzle: {
-      clustersPerSec: 30,
-      chainProbability: 0.5,
-      minSize: 0.08,
-      centerHz: 5000,
-      tearSec: 0.004,
-      levelDb: 2,
-    },
-    hiss: { kneeHz: 8000, levelDb: -13 },
+    sizzle: { ...SIZZLE, clustersPerSec: 40, minSize: 0.08, centerHz: 5000, levelDb: 4 },
+    hiss: { kneeHz: 8000, levelDb: -14 },
     width: 0.6,
     enclosure: [],
     space: OPEN_GROUND,
@@ -82,23 +40,16 @@ export const fireRecipes: Recipe[] = [
     loopSec: 40.2,
     flame: { diameterM: 0.4, roar: { kneeHz: 80, riseDb: 8, fallDb: 14 }, lapDb: 2.2 },
     snaps: {
+      ...SNAPS,
       clustersPerSec: 3,
       chainProbability: 0.55,
       minSize: 0.08,
       centerHz: 2200,
-      tearSec: 0.016,
-      bodyDb: -6,
-      levelDb: 11,
+      body: { ...LOG_MODES, gain: 0.08 },
+      levelDb: 13,
     },
-    sizzle: {
-      clustersPerSec: 90,
-      chainProbability: 0.5,
-      minSize: 0.15,
-      centerHz: 5000,
-      tearSec: 0.004,
-      levelDb: -1,
-    },
-    hiss: { kneeHz: 9000, levelDb: -9 },
+    sizzle: { ...SIZZLE, clustersPerSec: 75, minSize: 0.15, centerHz: 5000, levelDb: -1 },
+    hiss: { kneeHz: 9000, levelDb: -10 },
     width: 0.4,
     enclosure: [bell(215, 3, 3), bell(380, 4, 3), bell(640, 4, 2)],
     space: { ...SMALL_ROOM, wetDb: -12 },
@@ -107,29 +58,22 @@ export const fireRecipes: Recipe[] = [
   }),
   createFireRecipe('wood-stove', {
     loopSec: 38.2,
-    flame: { diameterM: 0.25, roar: { kneeHz: 140, riseDb: 8, fallDb: 14 }, lapDb: 2 },
+    flame: { diameterM: 0.25, roar: { kneeHz: 110, riseDb: 8, fallDb: 14 }, lapDb: 2.6 },
     snaps: {
+      ...SNAPS,
       clustersPerSec: 3,
-      chainProbability: 0.5,
-      minSize: 0.06,
+      minSize: 0.05,
       centerHz: 1800,
-      tearSec: 0.016,
-      bodyDb: 4,
-      levelDb: 23,
+      tearSec: 0.02,
+      body: { ...LOG_MODES, gain: 0.25 },
+      levelDb: 26,
     },
-    sizzle: {
-      clustersPerSec: 30,
-      chainProbability: 0.5,
-      minSize: 0.1,
-      centerHz: 3500,
-      tearSec: 0.004,
-      levelDb: 7,
-    },
-    hiss: { kneeHz: 7000, levelDb: -9 },
-    draught: { sheddingHz: 420, levelDb: -12 },
+    sizzle: { ...SIZZLE, clustersPerSec: 35, minSize: 0.08, centerHz: 4500, levelDb: 11 },
+    hiss: { kneeHz: 7000, levelDb: -8 },
+    draught: { sheddingHz: 380, levelDb: -6.5 },
     width: 0.3,
     enclosure: [bell(290, 5, 5), bell(470, 6, 5), bell(830, 8, 5), highShelf(1800, -7)],
-    space: { ...SMALL_ROOM, wetDb: -13 },
+    space: { ...SMALL_ROOM, wetDb: -11 },
     events: [
       renderIronTicks,
       renderPop,
@@ -142,25 +86,25 @@ export const fireRecipes: Recipe[] = [
   }),
   createFireRecipe('embers', {
     loopSec: 44.2,
-    flame: { diameterM: 0.6, roar: { kneeHz: 170, riseDb: 5, fallDb: 13 }, lapDb: 1 },
+    flame: { diameterM: 0.6, roar: { kneeHz: 270, riseDb: 4, fallDb: 17 }, lapDb: 1 },
     snaps: {
+      ...SNAPS,
       clustersPerSec: 2,
       chainProbability: 0.45,
       minSize: 0.15,
-      centerHz: 3600,
-      tearSec: 0.01,
-      bodyDb: 4,
-      levelDb: 21,
+      centerHz: 3200,
+      body: { ...LOG_MODES, gain: 0.35 },
+      levelDb: 23,
     },
     sizzle: {
-      clustersPerSec: 8,
-      chainProbability: 0.5,
+      ...SIZZLE,
+      clustersPerSec: 11,
       minSize: 0.1,
-      centerHz: 6500,
-      tearSec: 0.004,
-      levelDb: 12,
+      centerHz: 5500,
+      body: { ...CHARCOAL_MODES, gain: 0.12 },
+      levelDb: 14,
     },
-    hiss: { kneeHz: 10000, levelDb: -15 },
+    hiss: { kneeHz: 10_000, levelDb: -11 },
     width: 0.5,
     enclosure: [],
     space: OPEN_GROUND,
@@ -171,22 +115,15 @@ export const fireRecipes: Recipe[] = [
     loopSec: 36.2,
     flame: { diameterM: 2, roar: { kneeHz: 120, riseDb: 4, fallDb: 9 }, lapDb: 2.5 },
     snaps: {
+      ...SNAPS,
       clustersPerSec: 32,
       chainProbability: 0.55,
       minSize: 0.06,
       centerHz: 1900,
-      tearSec: 0.016,
-      bodyDb: -6,
+      body: { ...LOG_MODES, gain: 0.08 },
       levelDb: 10,
     },
-    sizzle: {
-      clustersPerSec: 120,
-      chainProbability: 0.5,
-      minSize: 0.15,
-      centerHz: 4000,
-      tearSec: 0.004,
-      levelDb: -4,
-    },
+    sizzle: { ...SIZZLE, clustersPerSec: 120, minSize: 0.15, centerHz: 4000, levelDb: -4 },
     hiss: { kneeHz: 8000, levelDb: -12 },
     width: 0.95,
     enclosure: [],

@@ -1,10 +1,10 @@
 import type { Hertz, Seconds } from '@/types/units';
 
-import { drift, ease } from '../kit/curves';
-import { ring } from '../kit/modes';
-import { addPlaced } from '../kit/place';
-import type { Random, Range } from '../kit/random';
-import { atLevel, stereoSilence, type Decibels, type Stereo } from '../kit/signal';
+import { drift, ease } from '../../kit/curves';
+import { ring } from '../../kit/modes';
+import { addPlaced } from '../../kit/place';
+import type { Random, Range } from '../../kit/random';
+import { atLevel, stereoSilence, type Decibels, type Stereo } from '../../kit/signal';
 
 /** A loose panel or grille that a machine's vibration drives against its frame. */
 export interface Rattle {

@@ -1,8 +1,8 @@
 import { SAMPLE_RATE, type Hertz, type Seconds } from '@/types/units';
 
-import { lerp, modulate, type Curve } from '../kit/curves';
-import { SPEED_OF_SOUND_M_PER_SEC } from '../kit/place';
-import type { Random } from '../kit/random';
+import { lerp, modulate, type Curve } from '../../kit/curves';
+import { SPEED_OF_SOUND_M_PER_SEC } from '../../kit/place';
+import type { Random } from '../../kit/random';
 import {
   atLevel,
   eachChannel,
@@ -12,7 +12,7 @@ import {
   type Decibels,
   type Meters,
   type Stereo,
-} from '../kit/signal';
+} from '../../kit/signal';
 
 /** The harmonic tone of something that rotates or vibrates. */
 export interface Hum {

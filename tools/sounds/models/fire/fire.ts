@@ -1,14 +1,14 @@
 import type { Hertz, Seconds } from '@/types/units';
 
-import { modulate, swell } from '../kit/curves';
-import { filter, lowPass, type Biquad } from '../kit/filters';
-import { diffuseNoise } from '../kit/noise';
-import type { Random } from '../kit/random';
-import { atLevel, eachChannel, mix, type Decibels, type Stereo } from '../kit/signal';
-import { inSpace, type Space } from '../kit/space';
+import { modulate, swell } from '../../kit/curves';
+import { filter, lowPass, type Biquad } from '../../kit/filters';
+import { diffuseNoise } from '../../kit/noise';
+import type { Random } from '../../kit/random';
+import { atLevel, eachChannel, mix, type Decibels, type Stereo } from '../../kit/signal';
+import { inSpace, type Space } from '../../kit/space';
 import { renderCrackle, type Crackle } from './crackle';
 import { renderFlame, type Flame } from './flame';
-import { createFlowSpectrum } from './flowNoise';
+import { createFlowSpectrum } from '../flowNoise';
 
 /** A wood fire. Levels are relative to the flame's. */
 export interface Fire {

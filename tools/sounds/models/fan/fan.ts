@@ -1,10 +1,10 @@
 import type { Hertz, Seconds } from '@/types/units';
 
-import { modulate, swell, type Curve } from '../kit/curves';
-import { bell, filter, highShelf, sweep, type Biquad } from '../kit/filters';
-import { diffuseNoise } from '../kit/noise';
-import { panGains, SPEED_OF_SOUND_M_PER_SEC } from '../kit/place';
-import type { Random } from '../kit/random';
+import { modulate, swell, type Curve } from '../../kit/curves';
+import { bell, filter, highShelf, sweep, type Biquad } from '../../kit/filters';
+import { diffuseNoise } from '../../kit/noise';
+import { panGains, SPEED_OF_SOUND_M_PER_SEC } from '../../kit/place';
+import type { Random } from '../../kit/random';
 import {
   addStereo,
   atLevel,
@@ -15,10 +15,10 @@ import {
   type Decibels,
   type Meters,
   type Stereo,
-} from '../kit/signal';
-import { inSpace, SMALL_ROOM } from '../kit/space';
-import type { BedRecipe } from '../recipe';
-import { createFlowSpectrum, type FlowNoise } from './flowNoise';
+} from '../../kit/signal';
+import { inSpace, SMALL_ROOM } from '../../kit/space';
+import type { BedRecipe } from '../../recipe';
+import { createFlowSpectrum, type FlowNoise } from '../flowNoise';
 import { createPeriodicDrift, renderHum, roundToLoop, type Hum } from './hum';
 import { renderRattle, type Rattle } from './rattle';
 

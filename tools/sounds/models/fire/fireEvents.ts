@@ -1,14 +1,14 @@
 import type { Seconds } from '@/types/units';
 
-import { curveThrough, ease, modulate, swell, type Curve } from '../kit/curves';
-import { bandPass, sweep } from '../kit/filters';
-import { convolve } from '../kit/fourier';
-import { decayed, ring } from '../kit/modes';
-import { whiteNoise } from '../kit/noise';
-import { addPlaced } from '../kit/place';
-import type { Random } from '../kit/random';
-import { eachChannel, fromDb, mix, stereoSilence, type Mono, type Stereo } from '../kit/signal';
-import { inSpace } from '../kit/space';
+import { curveThrough, ease, modulate, swell, type Curve } from '../../kit/curves';
+import { bandPass, sweep } from '../../kit/filters';
+import { convolve } from '../../kit/fourier';
+import { decayed, ring } from '../../kit/modes';
+import { whiteNoise } from '../../kit/noise';
+import { addPlaced } from '../../kit/place';
+import type { Random } from '../../kit/random';
+import { eachChannel, fromDb, mix, stereoSilence, type Mono, type Stereo } from '../../kit/signal';
+import { inSpace } from '../../kit/space';
 import { pickFirePosition, renderCrack, renderCrackle } from './crackle';
 import { applyHearth, type Fire } from './fire';
 import { renderFlame } from './flame';
@@ -23,14 +23,21 @@ const TAIL_SEC: Seconds = 0.15;
 const LOG_MODE_RATIOS = [1, 2.76, 5.4];
 const IRON_MODE_COUNT = 14;
 
+// Levels relative to the fire's snaps.
+const SPARK_DB = -5;
+const STEAM_JET_DB = -16;
+const IRON_TICK_DB = -20;
+
 /** A large steam pocket bursts, and throws sparks that tick as they land. */
 export const renderPop: FireEvent = (random, fire) => {
   const seconds = random.between(0.3, 0.6);
-  const sparks = { ...fire.snaps, clustersPerSec: 40, levelDb: fire.snaps.levelDb - 3 };
+  const sparks = { ...fire.snaps, clustersPerSec: 25, levelDb: fire.snaps.levelDb + SPARK_DB };
   const sound = renderCrackle(random, seconds, sparks, fire.width, (time) =>
     time < ONSET_SEC ? 0 : decayed(time, 1.5 * seconds),
   );
-  const crack = renderCrack(random, random.logBetween(1.3, 2.5), fire.snaps);
+  // The pocket lies deep in the log, where the cavity resonates an octave lower.
+  const deepSnaps = { ...fire.snaps, centerHz: fire.snaps.centerHz / 2 };
+  const crack = renderCrack(random, random.logBetween(1.3, 2.5), deepSnaps);
   addPlaced(sound, crack, pickFirePosition(random, fire.width), ONSET_SEC);
   return applyHearth(random, sound, fire);
 };
@@ -62,7 +69,7 @@ export const renderSteamJet: FireEvent = (random, fire) => {
   );
   const sound = stereoSilence(seconds);
   const position = pickFirePosition(random, fire.width);
-  const jetGain = fromDb(fire.snaps.levelDb - 14);
+  const jetGain = fromDb(fire.snaps.levelDb + STEAM_JET_DB);
   addPlaced(
     sound,
     modulate(jet, (time) => jetGain * ease(getPressure(time)) * getSputter(time)),
@@ -122,7 +129,13 @@ export const renderIronTicks: FireEvent = (random, fire) => {
     time += random.logNormal(intervalSec + 0.25 * time, 0.15)
   ) {
     const tick = ring(modesHz.map((hz) => ({ hz, decaySec: 110 / hz, gain: random.normal() })));
-    addPlaced(sound, tick, position, time, random.logNormal(0.8, 0.3));
+    addPlaced(
+      sound,
+      tick,
+      position,
+      time,
+      random.logNormal(fromDb(fire.snaps.levelDb + IRON_TICK_DB), 0.3),
+    );
   }
   // The plate is the outside of the firebox, so the enclosure does not filter it.
   return inSpace(random, sound, fire.space);

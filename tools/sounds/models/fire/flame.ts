@@ -1,9 +1,9 @@
 import type { Seconds } from '@/types/units';
 
-import { drift, modulate, type Curve } from '../kit/curves';
-import { highShelf, sweep } from '../kit/filters';
-import { diffuseNoise } from '../kit/noise';
-import type { Random } from '../kit/random';
+import { drift, modulate, type Curve } from '../../kit/curves';
+import { highShelf, sweep } from '../../kit/filters';
+import { diffuseNoise } from '../../kit/noise';
+import type { Random } from '../../kit/random';
 import {
   atLevel,
   eachChannel,
@@ -11,8 +11,8 @@ import {
   type Decibels,
   type Meters,
   type Stereo,
-} from '../kit/signal';
-import { createFlowSpectrum, type FlowNoise } from './flowNoise';
+} from '../../kit/signal';
+import { createFlowSpectrum, type FlowNoise } from '../flowNoise';
 
 /** Combustion noise, which comes from unsteady heat release. */
 export interface Flame {

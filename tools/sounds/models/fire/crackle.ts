@@ -1,22 +1,33 @@
 import type { Gain, Hertz, Seconds } from '@/types/units';
 
-import { modulate, type Curve } from '../kit/curves';
-import { poissonTimes } from '../kit/events';
-import { bell, filter, highPass, lowPass } from '../kit/filters';
-import { addMode, decayed } from '../kit/modes';
-import { whiteNoise } from '../kit/noise';
-import { addPlaced, type Position } from '../kit/place';
-import type { Random, Range } from '../kit/random';
+import { modulate, type Curve } from '../../kit/curves';
+import { poissonTimes } from '../../kit/events';
+import { bell, filter, highPass, lowPass } from '../../kit/filters';
+import { decayed, ring } from '../../kit/modes';
+import { whiteNoise } from '../../kit/noise';
+import { addPlaced, type Position } from '../../kit/place';
+import type { Random, Range } from '../../kit/random';
 import {
+  add,
   durationOf,
   fromDb,
   rms,
   scale,
+  silence,
   stereoSilence,
   type Decibels,
   type Mono,
   type Stereo,
-} from '../kit/signal';
+} from '../../kit/signal';
+
+/** The modes of the log or coal that cracks. */
+interface Body {
+  rangeHz: Range;
+  /** Each mode decays by 60 dB in this many cycles. */
+  decayCycles: number;
+  /** The modes' amplitude at size 1, relative to the tear's. */
+  gain: Gain;
+}
 
 /** A population of cracks in burning wood, with sizes from `minSize` to 1. */
 export interface Crackle {
@@ -28,8 +39,8 @@ export interface Crackle {
   centerHz: Hertz;
   /** The median time in which a crack of size 1 decays by 60 dB. */
   tearSec: Seconds;
-  /** The relative level of the log's resonance. Default: none, as for cracks at the surface. */
-  bodyDb?: Decibels;
+  /** Default: none, as for cracks at the surface. */
+  body?: Body;
   /** The RMS level of a crack of size 1, over `LEVEL_WINDOW_SEC`. */
   levelDb: Decibels;
 }
@@ -50,12 +61,19 @@ const WOOD_Q: Range = [4, 16];
 const WOOD_GAIN_DB: Range = [0, 10];
 /** Steam escapes for longer than the fibers tear. Relative to the tear, at size 1. */
 const VENT = { durationRatio: 6, gain: 0.1 };
-/** The log's own low modes, which a crack excites in proportion to the root of its size. */
-const LOG = { modeCount: 4, minHz: 220, maxHz: 1100, decayCycles: 18, gain: 0.16 };
+const BODY_MODE_COUNT = 4;
+
+function renderBody(random: Random, size: Gain, { rangeHz, decayCycles, gain }: Body): Mono {
+  const modes = Array.from({ length: BODY_MODE_COUNT }, () => {
+    const hz = random.logBetween(...rangeHz);
+    return { hz, decaySec: decayCycles / hz, gain: random.normal(0, gain * Math.sqrt(size)) };
+  });
+  return ring(modes);
+}
 
 /** A steam pocket bursts: a pressure pulse, tearing fibers, and the resonance of the wood. */
 export function renderCrack(random: Random, size: Gain, crackle: Crackle): Mono {
-  const { centerHz, bodyDb = -Infinity, levelDb } = crackle;
+  const { centerHz, body, levelDb } = crackle;
   const tearSec = random.logNormal(crackle.tearSec * size ** TEAR.sizeExponent, TEAR.spread);
   const ventSec = VENT.durationRatio * tearSec;
   const burst = modulate(
@@ -71,17 +89,15 @@ export function renderCrack(random: Random, size: Gain, crackle: Crackle): Mono 
       random.between(...WOOD_GAIN_DB),
     ),
   );
-  const crack = filter(
+  const tear = filter(
     burst,
     highPass(hz * PASSBAND.lowRatio, PASSBAND.q),
     lowPass(Math.min(PASSBAND.maxHz, hz * PASSBAND.highRatio), PASSBAND.q),
     ...woodModes,
   );
-  for (let index = 0; index < LOG.modeCount; index++) {
-    const modeHz = random.logBetween(LOG.minHz, LOG.maxHz);
-    const gain = random.normal(0, LOG.gain * fromDb(bodyDb) * Math.sqrt(size));
-    addMode(crack, { hz: modeHz, decaySec: Math.min(ventSec, LOG.decayCycles / modeHz), gain });
-  }
+  const parts = body ? [tear, renderBody(random, size, body)] : [tear];
+  const crack = silence(Math.max(...parts.map(durationOf)));
+  for (const part of parts) add(crack, part);
   const windowRms = rms(crack) * Math.sqrt(durationOf(crack) / LEVEL_WINDOW_SEC);
   return scale(crack, (size * fromDb(levelDb)) / windowRms);
 }

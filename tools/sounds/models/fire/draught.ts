@@ -1,11 +1,11 @@
 import type { Hertz, Seconds } from '@/types/units';
 
-import { modulate, swell } from '../kit/curves';
-import { bell, sweep } from '../kit/filters';
-import { diffuseNoise } from '../kit/noise';
-import type { Random } from '../kit/random';
-import { atLevel, eachChannel, type Decibels, type Stereo } from '../kit/signal';
-import { createFlowSpectrum } from './flowNoise';
+import { modulate, swell } from '../../kit/curves';
+import { bell, sweep } from '../../kit/filters';
+import { diffuseNoise } from '../../kit/noise';
+import type { Random } from '../../kit/random';
+import { atLevel, eachChannel, type Decibels, type Stereo } from '../../kit/signal';
+import { createFlowSpectrum } from '../flowNoise';
 
 /** Air that a flue draws through a stove's vent. */
 export interface Draught {
@@ -27,7 +27,7 @@ export function renderDraught(
   { sheddingHz, levelDb }: Draught,
 ): Stereo {
   const getSpeed = swell(random, seconds, AIRSPEED.rateHz, AIRSPEED.depthDb);
-  const spectrum = createFlowSpectrum({ kneeHz: sheddingHz, riseDb: 6, fallDb: 8 });
+  const spectrum = createFlowSpectrum({ kneeHz: sheddingHz, riseDb: 8, fallDb: 13 });
   const sound = eachChannel(
     diffuseNoise(random, seconds, spectrum, CHANNEL_CORRELATION),
     (channel) => {
