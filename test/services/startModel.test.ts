@@ -17,6 +17,13 @@ describe('the model catches a planted fault', () => {
     expect(fault).toMatch(/^Sound without a tap, after call/);
   });
 
+  test('a replayed tap', async () => {
+    const fault = await findFault(SEQUENCES, ({ stores }) => {
+      stores.consumedFirings.setState = () => {};
+    });
+    expect(fault).toMatch(/^Sound without a tap, after replayReminderTap/);
+  });
+
   test('a load that finishes after a pause', async () => {
     const fault = await findFault(SEQUENCES, ({ services: { playback }, stores }) => {
       const { pause } = playback;

@@ -1,5 +1,6 @@
 import { STARTER_MIX } from '@/data/starterMix';
 
+import { REMINDER_EDITS, REMINDER_SYSTEM_EVENTS, REMINDER_TAPS } from './reminderEvents';
 import { receiveSync } from './syncEvents';
 
 const FREE = ['drizzle', 'owl', 'campfire', 'brown-noise'];
@@ -17,6 +18,7 @@ function remotePlay({ phone, expected }) {
 
 /** Events that may be a tap. Only their loads are made slow or failing. */
 export const TAPS = {
+  ...REMINDER_TAPS,
   tapSound({ phone, expected, pick }) {
     expected.tap();
     void phone.play(pick(FREE));
@@ -53,6 +55,7 @@ const fromSystem =
 
 /** Events that need a running app, and must never start sound. */
 export const OTHERS = {
+  ...REMINDER_EDITS,
   pause({ phone, expected }) {
     expected.pause();
     phone.services.playback.pause();
@@ -109,6 +112,7 @@ export const OTHERS = {
 
 /** Events that also happen with the app closed. */
 export const ANY_TIME = {
+  ...REMINDER_SYSTEM_EVENTS,
   call({ phone, expected }) {
     expected.isInCall = phone.audioSession.isRefusing = !expected.isInCall;
     if (expected.isInCall) expected.pause();

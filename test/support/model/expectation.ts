@@ -5,6 +5,9 @@ export class Expectation {
   isUnlocked = false;
   isInCall = false;
   hasControls = false;
+  isStarterMixDeleted = false;
+  untappedNotifications = [];
+  tappedNotifications = [];
   distrustUntil = -Infinity;
   timerEnd = Infinity;
   /** A tap whose sound is still loading: `{ until, isPlayable }`. */

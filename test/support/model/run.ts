@@ -44,7 +44,8 @@ async function runSequence(steps, plantFault) {
     expected.load = name in TAPS ? load : 'quick';
     phone.audioOutput.beforeDecode = loads[expected.load];
     const pick = (options) => options[choice % options.length];
-    await EVENTS[name]({ phone, expected, pick, finishLoads, launch });
+    const killApp = () => OTHERS.kill({ phone, expected });
+    await EVENTS[name]({ phone, expected, pick, finishLoads, launch, killApp });
 
     // Looked at twice, so that even a blip of sound that is soon stopped counts.
     const wasSilent = phone.audioOutput.heard().length === 0;
