@@ -7,7 +7,7 @@ import { createDraftEditor, type DraftEditor } from './mixer/draftEditor';
 import { createSavedMixes, type SavedMixes } from './mixer/savedMixes';
 import { createOwnAudio, type OwnAudio } from './own/ownAudio';
 import { createPlayback, type Playback } from './playback/playback';
-import { answerSystemEvents } from './playback/systemEvents';
+import { handleSystemEvents } from './playback/systemEvents';
 import { handleNotificationTaps } from './reminders/notificationTaps';
 import { createReminders, type Reminders } from './reminders/reminders';
 import { type Appearance, createAppearance } from './settings/appearance';
@@ -37,7 +37,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
   const speaker = createSpeaker(core, audioOutput, gate);
   const draft = createDraftEditor(core);
   const playback = createPlayback(core, speaker, draft);
-  answerSystemEvents(core, gate, speaker, playback);
+  handleSystemEvents(core, gate, speaker, playback);
   handleNotificationTaps(core, gate, playback);
 
   return {

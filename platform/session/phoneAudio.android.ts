@@ -3,6 +3,7 @@ import { PlaybackNotificationManager } from 'react-native-audio-api';
 import { androidSystem } from '@/modules/tinroof-system/androidSystem';
 import type { SessionEvent } from '@/ports/audioSession';
 
+import { abandonAudioFocus, requestAudioFocus } from './androidAudioFocus';
 import { artworkUri } from './artwork';
 import type { PhoneAudio } from './phoneAudio';
 
@@ -46,12 +47,12 @@ export function createPhoneAudio(report: (event: SessionEvent) => void): PhoneAu
 
   return {
     async take() {
-      const isGranted = androidSystem.requestAudioFocus();
+      const isGranted = requestAudioFocus('playback');
       if (isGranted) isFocusLent = false;
       return isGranted;
     },
     async giveBack() {
-      androidSystem.abandonAudioFocus();
+      abandonAudioFocus('playback');
       isFocusLent = false;
     },
     isInterruptionOver: async () => isAudioFree(),

@@ -10,8 +10,8 @@ import type { Playback } from './playback';
 /** Cars and headsets send Play by themselves just after they connect, or a call ends. */
 const AUTOMATIC_PLAY_MS = 5000;
 
-/** Answers the system: calls, outputs, the lock screen and headsets. A remote Play is a tap. */
-export function answerSystemEvents(
+/** Handles interruptions, output changes and remote commands. A remote Play counts as a tap. */
+export function handleSystemEvents(
   core: Core,
   gate: TapGate,
   speaker: Speaker,
@@ -20,10 +20,11 @@ export function answerSystemEvents(
   const { audioSession, clock, stores } = core;
   const lockScreen = createLockScreen(core, speaker);
   let isInterrupted = false;
-  let distrustUntil = -Infinity;
+  let suppressionStartedAt = -Infinity;
+  let remoteTap: Tap | null = null;
 
-  function distrustPlay(): void {
-    distrustUntil = clock.now() + AUTOMATIC_PLAY_MS;
+  function suppressRemotePlay(): void {
+    suppressionStartedAt = clock.now();
   }
 
   function isActive(): boolean {
@@ -31,22 +32,30 @@ export function answerSystemEvents(
     return sounding !== null || starting !== null;
   }
 
-  function remotePlay(): void {
-    const isDeliberate = !isInterrupted && clock.now() > distrustUntil;
-    if (isDeliberate && lockScreen.hasControls() && !isActive())
-      void playback.resume(new Tap(gate));
+  function handleRemotePlay(): void {
+    // The absolute value keeps the window short when the wall clock is set back.
+    const isSuppressed = Math.abs(clock.now() - suppressionStartedAt) <= AUTOMATIC_PLAY_MS;
+    if (isInterrupted || isSuppressed || !lockScreen.hasControls() || isActive()) return;
+    remoteTap = new Tap(gate);
+    void playback.resume(remoteTap);
   }
 
-  const answers: Record<SessionEvent, () => void> = {
+  function handleOutputConnected(): void {
+    suppressRemotePlay();
+    // A car's Play can wake a suspended app, which then receives the queued connection event.
+    if (remoteTap?.isFresh() && stores.playback.getState().starting) playback.pause();
+  }
+
+  const handlers: Record<SessionEvent, () => void> = {
     interruptionBegan() {
       isInterrupted = true;
       speaker.stop('interrupted');
     },
     interruptionEnded() {
       isInterrupted = false;
-      distrustPlay();
+      suppressRemotePlay();
     },
-    outputConnected: distrustPlay,
+    outputConnected: handleOutputConnected,
     outputDisconnected() {
       speaker.stop('unplugged');
       // iOS reports an unplug as an interruption too, and may do that first.
@@ -54,11 +63,11 @@ export function answerSystemEvents(
         stores.playback.setState({ pauseReason: 'unplugged' });
       }
     },
-    remotePlay,
+    remotePlay: handleRemotePlay,
     remotePause: playback.pause,
-    remoteToggle: () => (isActive() ? playback.pause() : remotePlay()),
+    remoteToggle: () => (isActive() ? playback.pause() : handleRemotePlay()),
     dismissed: () => speaker.stop('dismissed'),
   };
 
-  audioSession.onEvent((event) => answers[event]());
+  audioSession.onEvent((event) => handlers[event]());
 }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { STARTER_MIX } from '@/data/starterMix';
 import { settle } from '@/test/standIns/clock';

@@ -106,6 +106,29 @@ test.each(['interruptionEnded', 'outputConnected'])(
   },
 );
 
+test('a remote Play reported just before its output connects: ignored', async () => {
+  await playThenPause();
+  system('remotePlay', 'outputConnected');
+  expect(await phone.heard()).toEqual([]);
+});
+
+test('an output that connects while an in-app tap loads does not cancel it', async () => {
+  await playThenPause();
+  system('remotePlay');
+  void phone.play('brook');
+  system('outputConnected');
+  expect(await phone.heard()).toEqual(['brook']);
+});
+
+test('a remote Play works after the wall clock is set back', async () => {
+  await playThenPause();
+  system('outputConnected');
+  await phone.pass(6);
+  phone.clock.advance(-3_600_000);
+  system('remotePlay');
+  expect(await phone.heard()).toEqual(['drizzle']);
+});
+
 test('a remote Play after the timer ended: ignored, and the audio is given back', async () => {
   await phone.play('drizzle');
   phone.services.sleepTimer.set({ ...phone.stores.timerChoice.getState(), minutes: 1 });

@@ -8,9 +8,10 @@ const ONE_MINUTE = { mode: 'duration', minutes: 1, time: { hour: 7, minute: 0 } 
 
 const hasDraft = (phone) => () => phone.draft().layers.length > 0;
 
-function remotePlay({ phone, expected }) {
-  if (expected.trustsRemote && !expected.isPlaying && !expected.waiting)
-    expected.tap(hasDraft(phone));
+function expectRemotePlay({ phone, expected }) {
+  if (!expected.trustsRemote || expected.isPlaying || expected.waiting) return;
+  expected.tap(hasDraft(phone));
+  if (expected.waiting) expected.waiting.isRemote = true;
 }
 
 // Each event does something to the app, and says what that should mean for sound.
@@ -36,12 +37,12 @@ export const TAPS = {
     void phone.services.playback.resume(phone.tap());
   },
   remotePlay(step) {
-    remotePlay(step);
+    expectRemotePlay(step);
     step.phone.audioSession.emit('remotePlay');
   },
   remoteToggle(step) {
     if (step.expected.isPlaying || step.expected.waiting) step.expected.pause();
-    else remotePlay(step);
+    else expectRemotePlay(step);
     step.phone.audioSession.emit('remoteToggle');
   },
 };
@@ -62,7 +63,12 @@ export const OTHERS = {
   },
   remotePause: fromSystem('remotePause', 'pause'),
   unplug: fromSystem('outputDisconnected', 'withdraw'),
-  connect: fromSystem('outputConnected', 'distrustRemote'),
+  connectOutput({ phone, expected }) {
+    const { waiting } = expected;
+    if (waiting?.isRemote && expected.now() < waiting.until) expected.pause();
+    expected.distrustRemote();
+    phone.audioSession.emit('outputConnected');
+  },
   dismiss: fromSystem('dismissed', 'withdraw'),
   outputDies({ phone, expected }) {
     if (phone.audioOutput.stages.size > 0) expected.withdraw();
