@@ -70,4 +70,6 @@ export interface AudioOutput extends AudioDecoder {
   open(listener: StageListener): OpenStage;
   /** Set where streams need a mounted component. It renders nothing visible. */
   StreamHost?: ComponentType;
+  /** Resolves once `StreamHost` is mounted. */
+  waitForStreamHost?(): Promise<void>;
 }

@@ -38,7 +38,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
   const draft = createDraftEditor(core);
   const playback = createPlayback(core, speaker, draft);
   handleSystemEvents(core, gate, speaker, playback);
-  handleNotificationTaps(core, gate, playback);
+  handleNotificationTaps(core, gate, speaker, playback);
 
   return {
     appearance: createAppearance(core),

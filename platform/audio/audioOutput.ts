@@ -23,5 +23,6 @@ export function createAudioOutput(): AudioOutput {
       new AudioBuffer({ length, numberOfChannels: 2, sampleRate: SAMPLE_RATE }),
     open: (listener) => openPhoneStage(listener, streams),
     StreamHost: streams.StreamHost,
+    waitForStreamHost: streams.waitForStreamHost,
   };
 }

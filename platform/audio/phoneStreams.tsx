@@ -15,6 +15,7 @@ import { getAudioFile } from '../files/audioFiles';
 export interface PhoneStreams {
   /** Mounts one `<Audio>` per open stream. The library has no other way to stream a file. */
   StreamHost: ComponentType;
+  waitForStreamHost(): Promise<void>;
   openStream(context: AudioContext, request: StreamRequest, destination: AudioNode): Stream;
 }
 
@@ -25,12 +26,14 @@ interface StreamEntry {
 
 export function createPhoneStreams(): PhoneStreams {
   const entries = createStore<StreamEntry[]>(() => []);
+  const mountCallbacks: (() => void)[] = [];
   let isHostMounted = false;
   let lastKey = 0;
 
   /** Android unmounts the root when it destroys the activity, which silences every stream. */
   function trackHostMount(): () => void {
     isHostMounted = true;
+    for (const onMount of mountCallbacks.splice(0)) onMount();
     return () => {
       isHostMounted = false;
       for (const { onFailure } of entries.getState()) onFailure();
@@ -40,6 +43,10 @@ export function createPhoneStreams(): PhoneStreams {
   function StreamHost(): ReactElement[] {
     useEffect(() => trackHostMount(), []);
     return useStore(entries).map(({ element }) => element);
+  }
+
+  async function waitForStreamHost(): Promise<void> {
+    if (!isHostMounted) await new Promise<void>((resolve) => mountCallbacks.push(resolve));
   }
 
   function openStream(
@@ -104,5 +111,5 @@ export function createPhoneStreams(): PhoneStreams {
     };
   }
 
-  return { StreamHost, openStream };
+  return { StreamHost, waitForStreamHost, openStream };
 }

@@ -29,6 +29,8 @@ export interface Speaker {
   update(channel: Channel, parts: LayerWithSound[]): void;
   /** Stops all sound, and voids every tap so far. */
   stop(reason: PauseReason): void;
+  /** Resolves once the output can play every kind of sound. On a phone, streams need the UI. */
+  waitForOutput(): Promise<void>;
   setFade: Engine['setFade'];
   warm: VoiceLoader['warm'];
 }
@@ -103,6 +105,7 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
     events,
     stop,
     warm: voices.warm,
+    waitForOutput: async () => output.waitForStreamHost?.(),
     setFade: (countdown) => engine?.setFade(countdown),
 
     async start(tap, channel, parts, onStart) {

@@ -1,4 +1,5 @@
 import type { NotificationTap } from '@/ports/scheduler';
+import type { Speaker } from '@/services/audio/speaker';
 import type { Core } from '@/services/core';
 import type { Playback } from '@/services/playback/playback';
 import { TAP_LIFE_MS, type TapGate } from '@/services/tap/gate';
@@ -10,7 +11,12 @@ import { getTargetName } from './targets';
 const MAX_CONSUMED_FIRINGS = 50;
 
 /** Converts each notification tap into a `Tap` at most once, also across restarts. */
-export function handleNotificationTaps(core: Core, gate: TapGate, playback: Playback): void {
+export function handleNotificationTaps(
+  core: Core,
+  gate: TapGate,
+  speaker: Speaker,
+  playback: Playback,
+): void {
   const { archive, clock, say, scheduler, t } = core;
   const { consumedFirings, mixes } = core.stores;
 
@@ -36,6 +42,8 @@ export function handleNotificationTaps(core: Core, gate: TapGate, playback: Play
     // Created before the write, so a pause during the write invalidates it.
     const tap = new Tap(gate);
     const isPersisted = await markConsumed(firingId);
+    // A launch tap arrives before the first render.
+    await speaker.waitForOutput();
     const isExpired = clock.now() - receivedAt >= TAP_LIFE_MS;
 
     const name = getTargetName(core, target);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { selectDateTime } from '@/test/support/dateTimePicker';
 import { bundled } from '@/test/support/records';
@@ -9,7 +9,7 @@ import {
   saveReminder,
   STARTER_TARGET,
 } from '@/test/support/reminders';
-import { acting, renderApp } from '@/test/support/renderApp';
+import { acting, pressButton, pressControl, renderApp } from '@/test/support/renderApp';
 
 // The test clock starts on Thursday 2027-01-07 at 22:00.
 
@@ -17,9 +17,6 @@ let phone;
 beforeEach(async () => {
   phone = await renderApp('/reminders');
 });
-
-const pressControl = (role, name) => acting(() => fireEvent.press(screen.getByRole(role, { name })));
-const pressButton = (name) => pressControl('button', name);
 
 describe('the editor', () => {
   beforeEach(() => pressButton('Add reminder'));

@@ -4,13 +4,6 @@ import { Platform } from 'react-native';
 
 import { acting } from './renderApp';
 
-// The library's Android entry requires native modules at import time.
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** Selects `date` in the time or date field `label`: inline on iOS, and in a dialog on Android. */
 export async function selectDateTime(label, date) {
   const field = screen.getByLabelText(label);

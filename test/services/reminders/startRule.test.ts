@@ -75,6 +75,13 @@ describe('a fresh tap on a reminder’s notification', () => {
     expect(await phone.heard()).toEqual([]);
   });
 
+  test('expires if the UI takes 10 s to mount', async () => {
+    phone.audioOutput.waitForStreamHost = async () => phone.clock.advance(10_000);
+    phone.scheduler.tapNotification(await deliverReminder());
+    expect(await phone.heard()).toEqual([]);
+    expect(phone.message().text).toMatch(/took too long to open/);
+  });
+
   test.each(['readAll', 'write'])('expires if storage.%s takes 10 s at launch', async (method) => {
     const notification = await deliverReminder();
     await phone.archive.flush();

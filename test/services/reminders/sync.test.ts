@@ -16,7 +16,10 @@ async function syncDevices() {
 beforeEach(async () => {
   const cloud = createTestCloud();
   local = await launchPhone({ syncStore: cloud.connectDevice() });
-  remote = await launchPhone({ syncStore: cloud.connectDevice(), chance: createTestChance('remote') });
+  remote = await launchPhone({
+    syncStore: cloud.connectDevice(),
+    chance: createTestChance('remote'),
+  });
   for (const phone of [local, remote]) phone.services.sync.setEnabled(true);
   await saveReminder(local);
   await syncDevices();
