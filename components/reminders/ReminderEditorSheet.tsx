@@ -56,7 +56,6 @@ export function ReminderEditorSheet({ reminder, initialError }: Props): ReactEle
     >
       <TargetField
         label={t('reminders.editor.target')}
-        error={form.error === 'noTarget' ? t('reminders.errors.noTarget') : null}
         summary={summary}
         onChange={(target) => form.updateValues({ target })}
       />

@@ -7,11 +7,11 @@ import type { ReminderError } from '@/types/reminder';
 
 import { PermissionNotice } from './PermissionNotice';
 
-/** Displays the save errors that belong to no single field. */
+/** Rendered above Save, because on a small screen the invalid field can be scrolled out of view. */
 export function SaveErrorNotice({ error }: { error: ReminderError | null }): ReactElement | null {
   const { t } = useTranslation();
+  if (error === null) return null;
   if (error === 'denied') return <PermissionNotice />;
-  if (error !== 'tooMany' && error !== 'permissionFailed') return null;
   const message = t(`reminders.errors.${error}`, { limit: MAX_PENDING_NOTIFICATIONS });
   return <InlineNotice level="error" message={message} />;
 }

@@ -16,7 +16,7 @@ const REPEAT_MODES = ['once', 'weekly'] as const;
 export function TimingFields({ form }: { form: ReminderForm }): ReactElement {
   const { t } = useTranslation();
   const { now, region } = useReminderCalendar();
-  const { values, error, setTime, updateValues } = form;
+  const { values, setTime, updateValues } = form;
 
   return (
     <>
@@ -30,7 +30,6 @@ export function TimingFields({ form }: { form: ReminderForm }): ReactElement {
       {values.repeat === 'once' ? (
         <DateField
           label={t('reminders.editor.date')}
-          error={error === 'past' ? t('reminders.errors.past') : null}
           value={values.date}
           earliest={formatIsoDate(now)}
           onChange={(date) => updateValues({ date, isDateAutomatic: false })}
@@ -38,7 +37,6 @@ export function TimingFields({ form }: { form: ReminderForm }): ReactElement {
       ) : (
         <WeekdayField
           label={t('reminders.editor.weekdays')}
-          error={error === 'noDays' ? t('reminders.errors.noDays') : null}
           value={values.weekdays}
           region={region}
           onChange={(weekdays) => updateValues({ weekdays })}
