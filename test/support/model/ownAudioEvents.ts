@@ -26,8 +26,10 @@ export const OWN_AUDIO_EVENTS = {
   },
 
   async startRecording({ phone, expected }) {
-    expected.withdraw();
     await openSheet(phone, 'record');
+    // Record is unavailable while a slow decode delays saving the previous recording.
+    if (phone.stores.recording.getState().phase === 'saving') return;
+    expected.withdraw();
     void phone.services.own.recording.startRecording();
   },
 
