@@ -9,9 +9,9 @@ import type { Mono } from '../kit/signal';
 export interface Drip {
   /** The radius of the bubble that its crater traps: 1 mm rings near 3.3 kHz, 4 mm near 800 Hz. */
   bubbleMm: Millimeters;
-  /** The peak of the bubble's note. At 0 the crater closes without one. */
+  /** The bubble's peak amplitude. At 0 the crater entrains no bubble. */
   plink: Gain;
-  /** The peak of the slap on the surface, which grows with the height of the fall. */
+  /** The impact's peak amplitude, which grows with the fall height. */
   slap: Gain;
   /** The range of `Bubble.rise`. It is higher in still water, where bubbles stay near the surface. */
   riseRange?: Range;
@@ -42,25 +42,25 @@ function drawBubble(random: Random, radiusMm: Millimeters, gain: Gain, riseRange
 }
 
 /**
- * Mixes in one drip, about 0.4 s in all: the slap, its spray, the crater's bubble, and at times a
- * second, smaller bubble where the rebounding jet falls back.
+ * Mixes one drip of about 0.4 s into `target` from `startSec`: the impact, its spray, the crater's
+ * bubble and, with probability `REBOUND_CHANCE`, a smaller bubble from the rebounding jet.
  */
-export function addDrip(target: Mono, random: Random, drip: Drip, at: Seconds = 0): void {
+export function addDrip(target: Mono, random: Random, drip: Drip, startSec: Seconds = 0): void {
   const { bubbleMm, plink, slap, riseRange = RISE } = drip;
   for (const centerHz of SLAP_HZ) {
     const hz = random.logNormal(centerHz, 0.25);
     const gain = random.normal(0, slap / 2);
-    addMode(target, { hz, decaySec: random.between(...SLAP_CYCLES) / hz, gain }, at);
+    addMode(target, { hz, decaySec: random.between(...SLAP_CYCLES) / hz, gain }, startSec);
   }
   const sprayCount = random.integer(...SPRAY_COUNT);
   for (let index = 0; index < sprayCount; index++) {
     const gain = random.exponential(slap / 8);
     const sprayBubble = { radiusMm: random.logBetween(...SPRAY_MM), gain, rise: RISE[0] };
-    addBubble(target, sprayBubble, at + random.exponential(SPRAY_FLIGHT_SEC));
+    addBubble(target, sprayBubble, startSec + random.exponential(SPRAY_FLIGHT_SEC));
   }
 
   const craterSec = random.between(...CRATER_SEC) * Math.sqrt(bubbleMm);
-  addBubble(target, drawBubble(random, bubbleMm, plink, riseRange), at + craterSec);
+  addBubble(target, drawBubble(random, bubbleMm, plink, riseRange), startSec + craterSec);
   if (random.chance(REBOUND_CHANCE)) {
     const sizeRatio = random.between(...REBOUND_SIZE);
     const reboundBubble = drawBubble(
@@ -69,6 +69,6 @@ export function addDrip(target: Mono, random: Random, drip: Drip, at: Seconds = 
       plink * sizeRatio ** 2,
       riseRange,
     );
-    addBubble(target, reboundBubble, at + random.between(...REBOUND_SEC));
+    addBubble(target, reboundBubble, startSec + random.between(...REBOUND_SEC));
   }
 }

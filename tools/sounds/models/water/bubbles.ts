@@ -34,11 +34,11 @@ export const MEDIUM_BUBBLES: BubblePopulation = {
 };
 /** Emitted almost simultaneously by a droplet's impact or a rupturing film. */
 export const SMALL_BUBBLES: BubblePopulation = {
-  radiusMm: 0.45,
+  radiusMm: 0.38,
   spreadOctaves: 1.8,
   meanRise: 0.03,
   meanGrainCount: 6,
-  meanDelaySec: 0.002,
+  meanDelaySec: 0.0007,
   rangeDb: 20,
 };
 /** The finest bubbles of salt water, rupturing across a sheet of foam. */
@@ -46,6 +46,8 @@ export const FOAM_BUBBLES: BubblePopulation = {
   ...SMALL_BUBBLES,
   spreadOctaves: 1.3,
   meanGrainCount: 3,
+  meanDelaySec: 0.005,
+  rangeDb: 10,
 };
 /** A mass of water hits the surface, and its air cavity fragments into all sizes at once. */
 export const IMPACT_BUBBLES: BubblePopulation = {

@@ -1,4 +1,4 @@
-import { inSpace } from '../../kit/space';
+import { inSpace, type Space } from '../../kit/space';
 import {
   createBubbleSource,
   LARGE_BUBBLES,
@@ -14,7 +14,7 @@ import { createWhitewaterSource } from '../../models/water/whitewater';
 import type { Recipe } from '../../recipe';
 
 const RIFFLE = {
-  gurgles: { levelDb: -6, source: createGurgleSource({ radiusMm: 3, gurglesPerSec: 14 }) },
+  gurgles: { levelDb: -7, source: createGurgleSource({ radiusMm: 3.2, gurglesPerSec: 6 }) },
   largeBubbles: {
     levelDb: -15,
     source: createBubbleSource({ ...LARGE_BUBBLES, burstsPerSec: 60 }),
@@ -24,12 +24,12 @@ const RIFFLE = {
     source: createBubbleSource({ ...MEDIUM_BUBBLES, burstsPerSec: 300 }),
   },
   smallBubbles: {
-    levelDb: -5,
-    source: createBubbleSource({ ...SMALL_BUBBLES, burstsPerSec: 350 }),
+    levelDb: -6,
+    source: createBubbleSource({ ...SMALL_BUBBLES, burstsPerSec: 400 }),
   },
   upstream: {
-    levelDb: -5,
-    source: createWhitewaterSource({ lowHz: 550, highHz: 3000, turbulenceDb: 2 }),
+    levelDb: -3,
+    source: createWhitewaterSource({ lowHz: 550, highHz: 4000, turbulenceDb: 2 }),
   },
 };
 
@@ -65,15 +65,17 @@ const SURGES: WaveSet = {
   peelSec: [0, 0.1],
 };
 
+const OPEN_BANKS: Space = { ...NEARBY_ROCKS, wetDb: -13 };
+
 export const brook: Recipe = {
   id: 'brook',
   bed: {
-    seconds: 41.3,
+    seconds: 38.3,
     render: (random, seconds) =>
-      inSpace(random, renderSteadyFlow(random, seconds, RIFFLE), NEARBY_ROCKS),
+      inSpace(random, renderSteadyFlow(random, seconds, RIFFLE), OPEN_BANKS),
   },
   takes: {
-    ...createWaveTakes(SURGES, 14, NEARBY_ROCKS),
+    ...createWaveTakes(SURGES, 14, OPEN_BANKS),
     gap: { minSec: 0.2, maxSec: 3.4 },
     overBedDb: -7,
   },

@@ -62,7 +62,7 @@ const FAR_CHAMBER: Space = { ...NEAR_CHAMBER, wetDb: 2 };
 
 const DRY_SEC = 2.6;
 const SEEPAGE_FADE_SEC = 0.5;
-/** The start time of each drip in a take. The first is immediate, so a tap is answered at once. */
+/** The start time of each drip in a take. The first is near 0, so playback has no leading silence. */
 const NEAR_STARTS_SEC: Range[] = [
   [0.005, 0.01],
   [0.5, 1.9],

@@ -17,9 +17,9 @@ const FALLING_JET = {
       ...IMPACT_BUBBLES,
       radiusMm: 0.8,
       meanGrainCount: 70,
-      meanDelaySec: 0.014,
+      meanDelaySec: 0.007,
       rangeDb: 8,
-      burstsPerSec: 28,
+      burstsPerSec: 16,
     }),
   },
   drops: {
@@ -38,11 +38,11 @@ const FALLING_JET = {
   },
   spray: {
     levelDb: -6,
-    source: createBubbleSource({ ...SMALL_BUBBLES, rangeDb: 16, burstsPerSec: 400 }),
+    source: createBubbleSource({ ...SMALL_BUBBLES, rangeDb: 18, burstsPerSec: 300 }),
   },
   foam: {
-    levelDb: -1,
-    source: createWhitewaterSource({ lowHz: 650, highHz: 4500, turbulenceDb: 2 }),
+    levelDb: 0,
+    source: createWhitewaterSource({ lowHz: 550, highHz: 4500, turbulenceDb: 2 }),
   },
 };
 

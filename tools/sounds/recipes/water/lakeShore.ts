@@ -108,7 +108,7 @@ export const lakeShore: Recipe = {
   },
   takes: {
     ...createWaveTakes(RIPPLES, 16, NEARBY_ROCKS),
-    gap: { minSec: -0.7, maxSec: 1.1 },
+    gap: { minSec: -0.7, maxSec: 1.5 },
     overBedDb: 8,
   },
   peakCeilingDb: -5,

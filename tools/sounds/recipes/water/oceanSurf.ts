@@ -1,3 +1,4 @@
+import type { Range } from '../../kit/random';
 import { atLevel, mix } from '../../kit/signal';
 import {
   createBubbleSource,
@@ -16,21 +17,22 @@ const SHOALING = createWhitewaterSource({ lowHz: 280, highHz: 1300, turbulenceDb
 const BUBBLE_PLUME = createWhitewaterSource({ lowHz: 85, highHz: 600, turbulenceDb: 3.5 });
 const WHITEWATER = createWhitewaterSource({ lowHz: 300, highHz: 2600, turbulenceDb: 2.5 });
 const SWASH = createWhitewaterSource({ lowHz: 400, highHz: 4000, turbulenceDb: 2 });
-const IMPACTS = createBubbleSource({ ...IMPACT_BUBBLES, burstsPerSec: 220 });
+const IMPACTS = createBubbleSource({ ...IMPACT_BUBBLES, burstsPerSec: 140 });
 const ROLLER = createBubbleSource({
   ...LARGE_BUBBLES,
   radiusMm: 3.2,
   spreadOctaves: 1.8,
-  burstsPerSec: 1200,
+  burstsPerSec: 700,
 });
 const FOAM = createBubbleSource({ ...FOAM_BUBBLES, burstsPerSec: 2500 });
-const SHALLOWS = createBubbleSource({ ...MEDIUM_BUBBLES, rangeDb: 16, burstsPerSec: 600 });
+const SHALLOWS = createBubbleSource({ ...MEDIUM_BUBBLES, rangeDb: 16, burstsPerSec: 400 });
 
+/** After the break, a sheet of foam runs up the sand and drains back. */
 const RUN_UP: WaveStages = {
-  swash: { timesSec: [1.5, 2.5, 5.2], levelDb: -7, endSizeRatio: 0.4, source: SWASH },
-  foam: { timesSec: [1.6, 3.4, 5.6], levelDb: -16, endSizeRatio: 0.7, source: FOAM },
-  backwash: { timesSec: [3.2, 4.5, 5.6], levelDb: -14, endSizeRatio: 1.4, source: SWASH },
-  drainage: { timesSec: [3, 4.5, 5.6], levelDb: -19, source: SHALLOWS },
+  swash: { timesSec: [1.5, 2.9, 5.6], levelDb: -6, endSizeRatio: 0.4, source: SWASH },
+  foam: { timesSec: [1.6, 3.6, 5.6], levelDb: -15, endSizeRatio: 0.7, source: FOAM },
+  backwash: { timesSec: [3.2, 4.5, 5.6], levelDb: -12, endSizeRatio: 1.4, source: SWASH },
+  drainage: { timesSec: [3, 4.5, 5.6], levelDb: -18, source: SHALLOWS },
 };
 
 /** The crest overturns and lands at once, trapping a large volume of air. */
@@ -71,6 +73,7 @@ const DISTANT_BREAKERS: WaveSet = {
   height: [0.85, 1.1],
   peelSec: [0.4, 1.2],
 };
+const BREAKER_INTERVAL_SEC: Range = [1.8, 3];
 
 const SURF_ZONE = {
   outerBar: {
@@ -87,14 +90,14 @@ export const oceanSurf: Recipe = {
     seconds: 31.3,
     render: (random, seconds) =>
       mix(
-        atLevel(renderWaveTrain(random, seconds, DISTANT_BREAKERS, [1.8, 3]), 0),
+        atLevel(renderWaveTrain(random, seconds, DISTANT_BREAKERS, BREAKER_INTERVAL_SEC), 0),
         renderSteadyFlow(random, seconds, SURF_ZONE),
       ),
   },
   takes: {
     count: BREAKERS.length,
-    gap: { minSec: -1.2, maxSec: 4.2 },
-    overBedDb: 8,
+    gap: { minSec: -1.2, maxSec: 3.8 },
+    overBedDb: 9,
     render: (random, index) => renderWave(random, BREAKERS[index]),
   },
 };

@@ -25,10 +25,10 @@ const CURRENT = {
   },
   mediumBubbles: {
     levelDb: -1,
-    source: createBubbleSource({ ...MEDIUM_BUBBLES, radiusMm: 2.3, burstsPerSec: 650 }),
+    source: createBubbleSource({ ...MEDIUM_BUBBLES, radiusMm: 2.3, burstsPerSec: 550 }),
   },
   smallBubbles: {
-    levelDb: -9,
+    levelDb: -7,
     source: createBubbleSource({ ...SMALL_BUBBLES, burstsPerSec: 300 }),
   },
 };

@@ -11,24 +11,25 @@ import type { Recipe } from '../../recipe';
 
 const PLUNGE_POOL = {
   bubblePlume: {
-    levelDb: -5,
-    source: createWhitewaterSource({ lowHz: 130, highHz: 350, turbulenceDb: 2.5 }),
+    levelDb: -7,
+    source: createWhitewaterSource({ lowHz: 160, highHz: 350, turbulenceDb: 2.5 }),
   },
   whitewater: {
     levelDb: 0,
     source: createWhitewaterSource({ lowHz: 600, highHz: 2500, turbulenceDb: 1.5 }),
   },
   impacts: {
-    levelDb: -9,
+    levelDb: -11,
     source: createBubbleSource({ ...IMPACT_BUBBLES, radiusMm: 1.6, rangeDb: 10, burstsPerSec: 70 }),
   },
   upwelling: {
-    levelDb: -3,
+    levelDb: -1,
     source: createBubbleSource({
       ...MEDIUM_BUBBLES,
-      radiusMm: 2.2,
+      radiusMm: 2.3,
+      spreadOctaves: 1.3,
       rangeDb: 16,
-      burstsPerSec: 1200,
+      burstsPerSec: 1600,
     }),
   },
   spray: {
