@@ -26,6 +26,8 @@ function periodicShare(cues) {
   return Math.max(...counts.values()) / firstHalf.length;
 }
 
+const findRepeatedCues = (cues) => cues.filter(({ take }, index) => take === cues[index - 1]?.take);
+
 const EVENTFUL = CATALOGUE.filter(({ takes }) => takes);
 
 test.each(EVENTFUL)(
@@ -33,10 +35,15 @@ test.each(EVENTFUL)(
   ({ id, takes }) => {
     const durations = takes.clips.map(({ frames }) => frames / SAMPLE_RATE);
     const cues = tenMinutesOf({ durations, gap: takes.gap }, createTestChance(id).fraction);
-    expect(cues.filter(({ take }, index) => take === cues[index - 1]?.take)).toEqual([]);
+    expect(findRepeatedCues(cues)).toEqual([]);
     expect(periodicShare(cues)).toBeLessThan(0.35);
   },
 );
+
+test('the repeat check detects a pool of one take', () => {
+  const pool = { durations: [3], gap: { minSec: 1, maxSec: 4 } };
+  expect(findRepeatedCues(tenMinutesOf(pool, createTestChance().fraction))).not.toEqual([]);
+});
 
 test('a plan with no chance in it is found to be periodic', () => {
   const pool = { durations: [3, 4, 5], gap: { minSec: 1, maxSec: 4 } };
