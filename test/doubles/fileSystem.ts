@@ -64,7 +64,12 @@ export class File extends Entry {
     disk.files.set(this.uri, Buffer.alloc(0));
   }
 
-  write(bytes, { append } = {}) {
+  async text() {
+    return this.bytesSync().toString();
+  }
+
+  write(content, { append } = {}) {
+    const bytes = typeof content === 'string' ? Buffer.from(content) : content;
     const previous = append ? this.bytesSync() : Buffer.alloc(0);
     const size = previous.length + bytes.length;
     // Doubling the capacity keeps a 100 MB download linear in time.

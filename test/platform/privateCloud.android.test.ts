@@ -1,12 +1,12 @@
 import { createPrivateCloud } from '@/platform/cloud/privateCloud';
-import { disk } from '@/test/doubles/textFiles';
+import { disk, File, Paths, resetDisk } from '@/test/doubles/fileSystem';
 import { launchPhone } from '@/test/support/phone';
 import { addMix, getSyncStatus, listMixNames, waitForSync } from '@/test/support/sync';
 
-jest.mock('expo-file-system', () => jest.requireActual('@/test/doubles/textFiles'));
+jest.mock('expo-file-system', () => jest.requireActual('@/test/doubles/fileSystem'));
 
 /** The only file that the generated backup rules include. */
-const BACKUP_URI = 'file:///files/sync-snapshot.json';
+const backupFile = new File('file:///documents/sync-snapshot.json');
 const NEWER_FORMAT = '{"version":2}';
 
 let phone;
@@ -18,7 +18,9 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 async function installApp(backupText) {
-  Object.assign(disk, { files: new Map(backupText && [[BACKUP_URI, backupText]]), isFull: false });
+  resetDisk();
+  disk.directories.add(Paths.document.uri);
+  if (backupText) backupFile.write(backupText);
   phone = await launchPhone({ syncStore: createPrivateCloud() });
 }
 
@@ -30,16 +32,17 @@ async function setSyncEnabled(isEnabled) {
 test('an edit replaces the backup file and leaves no other', async () => {
   addMix(phone, 'Morning');
   await waitForSync(phone);
-  expect([...disk.files]).toEqual([[BACKUP_URI, expect.stringContaining('Morning')]]);
+  expect(await backupFile.text()).toContain('Morning');
+  expect(disk.files.size).toBe(1);
 });
 
 test('a restored backup is offered at the first launch', async () => {
-  await installApp(disk.files.get(BACKUP_URI));
+  await installApp(await backupFile.text());
   expect(phone.openSheets()).toEqual(['syncOffer']);
 });
 
 test('a declined backup can still be restored later', async () => {
-  await installApp(disk.files.get(BACKUP_URI));
+  await installApp(await backupFile.text());
   addMix(phone, 'Morning');
   await waitForSync(await phone.relaunch());
   await setSyncEnabled(true);
@@ -58,11 +61,14 @@ test('switching sync off deletes the backup file', async () => {
 
 test('a full disk leaves the previous backup intact', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const expected = disk.files.get(BACKUP_URI);
-  disk.isFull = true;
+  const expected = await backupFile.text();
+  jest.spyOn(File.prototype, 'write').mockImplementation(function writePartially(text) {
+    disk.files.set(this.uri, Buffer.from(text.slice(0, 10)));
+    throw new Error('ENOSPC');
+  });
   addMix(phone, 'Morning');
   await waitForSync(phone);
-  expect([getSyncStatus(phone), disk.files.get(BACKUP_URI)]).toEqual(['unreachable', expected]);
+  expect([getSyncStatus(phone), await backupFile.text()]).toEqual(['unreachable', expected]);
 });
 
 test('a backup in a newer format is neither overwritten nor deleted', async () => {
@@ -70,5 +76,5 @@ test('a backup in a newer format is neither overwritten nor deleted', async () =
   await setSyncEnabled(true);
   expect(getSyncStatus(phone)).toBe('newerVersion');
   await setSyncEnabled(false);
-  expect(disk.files.get(BACKUP_URI)).toBe(NEWER_FORMAT);
+  expect(await backupFile.text()).toBe(NEWER_FORMAT);
 });

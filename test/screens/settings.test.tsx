@@ -45,3 +45,16 @@ test('buying from the Unlock sheet shows the unlocked state', async () => {
   await pressButton('Buy for $4.99');
   expect(screen.getByText('All 48 sounds are unlocked')).toBeOnTheScreen();
 });
+
+test('the usage sheet shows the count for this launch', async () => {
+  await renderSettings();
+  await pressButton('What has been counted');
+  expect(screen.getByText('1')).toBeOnTheScreen();
+});
+
+test('a license row expands to its text', async () => {
+  await renderSettings();
+  await pressButton('Open-source licenses');
+  await pressButton(/^AndroidX/);
+  expect(screen.getByText(/Grant of Copyright License/)).toBeOnTheScreen();
+});
