@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
   spacing: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.x2,
+    paddingLeft: space.x1,
+    marginRight: -space.x2,
     borderRadius: radius.small,
   },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Scene } from '@/components/scenes/Scene';
+import { BannerImage } from '@/components/scenes/BannerImage';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -27,7 +27,7 @@ export function MixBanner({ kind, isPlaying, isLoading }: Props): ReactElement {
   return (
     <View style={styles.banner}>
       {kind ? (
-        <Scene kind={kind} variant="banner" />
+        <BannerImage kind={kind} />
       ) : (
         <Icon name="layers-off-outline" size={36} color={outline} />
       )}

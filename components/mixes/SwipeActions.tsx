@@ -22,16 +22,15 @@ interface Props {
 }
 
 /** Slides in beside the card. Behind it, the buttons would show through the glass. */
-export function SwipeActions({
-  mix,
-  isVisible,
-  onAction,
-  swipeAnimatedValue,
-}: Props): ReactElement | null {
+export function SwipeActions(props: Props): ReactElement | null {
+  // `SwipeRow` needs an element here even while the row is closed.
+  return props.isVisible ? <ActionGrid {...props} /> : null;
+}
+
+function ActionGrid({ mix, onAction, swipeAnimatedValue }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const actions = useMixActions(mix);
-  if (!isVisible) return null;
 
   return (
     <Animated.View style={[styles.grid, { transform: [{ translateX: swipeAnimatedValue ?? 0 }] }]}>

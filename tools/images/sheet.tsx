@@ -12,10 +12,13 @@ import { ICON_BACKGROUND, ICON_FOREGROUND, iconFrame } from './icon';
 
 interface PlateProps {
   file: string;
+  /** The width, and the height unless `height` is given. */
   size: number;
+  height?: number;
   children: ReactElement;
 }
 
+const KINDS = [...CATEGORIES, 'own'] as const;
 const ICON = [...ICON_BACKGROUND, ...ICON_FOREGROUND];
 
 /** Android may mask away all but a circle of 61% of an adaptive icon's width. */
@@ -25,7 +28,7 @@ const ADAPTIVE_MARK_SIZE = 480;
 /** Android shows the splash image through a circle, which the mark's corners must clear. */
 const SPLASH_MARK_SIZE = 760;
 
-function Plate({ file, size, children }: PlateProps): ReactElement {
+function Plate({ file, size, height = size, children }: PlateProps): ReactElement {
   return (
     <div
       data-file={file}
@@ -34,7 +37,7 @@ function Plate({ file, size, children }: PlateProps): ReactElement {
         display: 'grid',
         placeItems: 'center',
         width: size,
-        height: size,
+        height,
       }}
     >
       {children}
@@ -68,7 +71,12 @@ createRoot(document.body).render(
     <Plate file="splash-light.png" size={1024}>
       <BrandMark size={SPLASH_MARK_SIZE} color={paletteFor('light', 'indigo').accent} />
     </Plate>
-    {[...CATEGORIES, 'own' as const].map((kind) => (
+    {KINDS.map((kind) => (
+      <Plate key={kind} file={`banners/${kind}.jpg`} size={1680} height={372}>
+        <Scene kind={kind} variant="banner" />
+      </Plate>
+    ))}
+    {KINDS.map((kind) => (
       <Plate key={kind} file={`artwork/${kind}.jpg`} size={512}>
         <Scene kind={kind} variant="square" />
       </Plate>

@@ -47,11 +47,16 @@ function DraggableLayer(props: Props & { layer: EditableLayer }): ReactElement {
 
   return (
     <>
-      <LayerGlow layer={layer} position={position} unitRadius={unitRadius} />
+      <LayerGlow
+        layer={layer}
+        position={position}
+        unitRadius={unitRadius}
+        style={isSelected && styles.composited}
+      />
       <GestureDetector gesture={gesture}>
         <Animated.View
           {...accessibilityProps}
-          style={[styles.icon, isSelected && styles.selected, translation]}
+          style={[styles.icon, isSelected && [styles.selected, styles.composited], translation]}
         >
           <PadIcon layer={layer} size={iconSize} isSelected={isSelected} />
         </Animated.View>
@@ -70,4 +75,6 @@ const useStyles = themedStyles((palette) => ({
     cursor: 'pointer',
   },
   selected: { zIndex: 2 },
+  // Gives the view its own compositor layer in a browser, so that a drag does not repaint the pad.
+  composited: { backfaceVisibility: 'hidden' },
 }));

@@ -103,7 +103,6 @@ const useStyles = themedStyles((palette) => ({
     ...glassSurface(palette),
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
     borderRadius: radius.pill,
     userSelect: 'none',
   },

@@ -3,7 +3,7 @@ import { ICON_DIAMETER } from '@/rules/pad';
 import { size } from '@/theme';
 
 const MAX_ICON_SIZE = 56;
-/** Keeps a selected icon's ring inside the pad, which clips its children. */
+/** Keeps an icon on the rim clear of the dial's ticks. */
 const RIM_INSET = 7;
 
 export interface PadGeometry {
