@@ -55,6 +55,7 @@ export function AddSoundSheet(): ReactElement {
     >
       <SearchField
         label={t('library.searchField')}
+        placeholder={t('library.search')}
         value={searchText}
         onChangeText={setSearchText}
         style={styles.search}

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.x2,
   },
-  name: { flexShrink: 1 },
+  name: { flex: 1, minWidth: 0 },
   value: { fontVariant: ['tabular-nums'] },
   // The touch target is much taller than the track, so it may overlap the heading.
   slider: { marginTop: -space.x2 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { MenuBody } from '@/components/ui/MenuBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMixCard } from '@/hooks/useMixCard';
@@ -11,7 +12,12 @@ export function MixMenuSheet({ mix }: { mix: Mix }): ReactElement {
   const { sounds } = useMixCard(mix);
   const actions = useMixActions(mix);
   return (
-    <Sheet title={mix.name} subtitle={sounds.map(({ name }) => name).join(' · ')}>
+    <Sheet title={mix.name}>
+      {sounds.length > 0 && (
+        <AppText variant="detail" tone="quiet">
+          {sounds.map(({ name }) => name).join(' · ')}
+        </AppText>
+      )}
       <MenuBody items={actions} />
     </Sheet>
   );

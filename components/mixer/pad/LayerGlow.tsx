@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
@@ -7,6 +7,7 @@ import type { EditableLayer } from '@/hooks/useLayer';
 import { usePalette } from '@/theme';
 import { FULL_VOLUME, type Position } from '@/types/mix';
 
+import { COMPOSITOR_LAYER } from './compositorLayer';
 import { Halo } from './Halo';
 
 /** As a multiple of the pad's unit radius. */
@@ -28,12 +29,11 @@ interface Props {
   layer: EditableLayer;
   position: SharedValue<Position>;
   unitRadius: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A halo, and wavefronts that face the listener. Their opacity follows the layer's volume. */
 export const LayerGlow = memo(function LayerGlow(props: Props): ReactElement {
-  const { layer, position, unitRadius, style } = props;
+  const { layer, position, unitRadius } = props;
   const tint = usePalette().kinds[layer.sound.kind];
   const diameter = GLOW_DIAMETER * unitRadius;
   const opacity = layer.sound.availability === 'ready' ? Math.sqrt(layer.volume / FULL_VOLUME) : 0;
@@ -52,7 +52,7 @@ export const LayerGlow = memo(function LayerGlow(props: Props): ReactElement {
   return (
     <Animated.View
       aria-hidden
-      style={[styles.glow, { width: diameter, height: diameter, opacity }, style, placement]}
+      style={[styles.glow, { width: diameter, height: diameter, opacity }, placement]}
     >
       <Halo color={tint} diameter={diameter} />
       <Svg width={diameter} height={diameter} viewBox="-100 -100 200 200">
@@ -72,4 +72,6 @@ export const LayerGlow = memo(function LayerGlow(props: Props): ReactElement {
   );
 });
 
-const styles = StyleSheet.create({ glow: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  glow: { ...COMPOSITOR_LAYER, position: 'absolute', pointerEvents: 'none' },
+});

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { type EditableLayer, useLayer } from '@/hooks/useLayer';
 import { radius, themedStyles } from '@/theme';
 
+import { COMPOSITOR_LAYER } from './compositorLayer';
 import type { PadGeometry } from './geometry';
 import { LayerGlow } from './LayerGlow';
 import { PadIcon } from './PadIcon';
@@ -47,16 +48,11 @@ function DraggableLayer(props: Props & { layer: EditableLayer }): ReactElement {
 
   return (
     <>
-      <LayerGlow
-        layer={layer}
-        position={position}
-        unitRadius={unitRadius}
-        style={isSelected && styles.composited}
-      />
+      <LayerGlow layer={layer} position={position} unitRadius={unitRadius} />
       <GestureDetector gesture={gesture}>
         <Animated.View
           {...accessibilityProps}
-          style={[styles.icon, isSelected && [styles.selected, styles.composited], translation]}
+          style={[styles.icon, isSelected && styles.selected, translation]}
         >
           <PadIcon layer={layer} size={iconSize} isSelected={isSelected} />
         </Animated.View>
@@ -67,6 +63,7 @@ function DraggableLayer(props: Props & { layer: EditableLayer }): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   icon: {
+    ...COMPOSITOR_LAYER,
     position: 'absolute',
     zIndex: 1,
     borderRadius: radius.pill,
@@ -75,6 +72,4 @@ const useStyles = themedStyles((palette) => ({
     cursor: 'pointer',
   },
   selected: { zIndex: 2 },
-  // Gives the view its own compositor layer in a browser, so that a drag does not repaint the pad.
-  composited: { backfaceVisibility: 'hidden' },
 }));

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { EDGE_SNAP_X } from '@/rules/pad';
 import { glassSurface, radius, space, themedStyles, usePalette } from '@/theme';
 
+import { COMPOSITOR_LAYER } from './compositorLayer';
 import { Halo } from './Halo';
 
 const DIRECTIONS = ['front', 'behind', 'left', 'right'] as const;
@@ -106,7 +107,13 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.pill,
     userSelect: 'none',
   },
-  dial: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  dial: {
+    ...COMPOSITOR_LAYER,
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   front: { position: 'absolute', top: space.x4 },
   behind: { position: 'absolute', bottom: space.x4 },
   left: { position: 'absolute', left: space.x5 },

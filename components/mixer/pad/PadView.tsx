@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useSheets } from '@/hooks/useSheets';
 import { clamp } from '@/rules/numbers';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 import { LayerCard } from '../LayerCard';
 import { getPadGeometry } from './geometry';
@@ -41,7 +41,11 @@ export function PadView({ layerIds }: { layerIds: string[] }): ReactElement {
 
   return (
     <>
-      <View role="group" aria-label={t('mixer.views.pad')} style={styles.pad}>
+      <View
+        role="group"
+        aria-label={t('mixer.views.pad')}
+        style={[styles.pad, { maxWidth: diameter + 2 * size.target }]}
+      >
         <PadSurface diameter={diameter}>
           {layerIds.map((layerId) => (
             <PadLayer
@@ -71,7 +75,7 @@ export function PadView({ layerIds }: { layerIds: string[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pad: { alignItems: 'center', gap: space.x2 },
+  pad: { width: '100%', alignSelf: 'center', alignItems: 'center', gap: space.x2 },
   addButton: { position: 'absolute', top: 0, right: 0 },
   card: { minHeight: CARD_HEIGHT },
 });
