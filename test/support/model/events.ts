@@ -108,7 +108,15 @@ export const OTHERS = {
   },
   undo: ({ phone }) => phone.message()?.undo?.(),
   setVolume: ({ phone }) => phone.services.playback.setMasterVolume(40),
-  saveMix: ({ phone }) => phone.services.mixes.saveDraftAs('Evening'),
+  runMixCommand({ phone, pick }) {
+    const { draft, mixes } = phone.services;
+    pick([
+      () => mixes.saveDraftAs('Evening'),
+      () => mixes.duplicate(phone.draft().mixId),
+      () => mixes.rename(phone.draft().mixId, 'Veranda'),
+      draft.restoreDisplaced,
+    ])();
+  },
   kill({ phone, expected }) {
     expected.withdraw();
     Object.assign(expected, { isRunning: false, distrustUntil: -Infinity });
