@@ -12,6 +12,7 @@ import {
   fromDb,
   scaleStereo,
   stereoSilence,
+  toDb,
   type Decibels,
   type Meters,
   type Mono,
@@ -63,7 +64,10 @@ export function addWithGroundReflection(
   addPlaced(target, source, position, random.between(...GROUND_DELAY_SEC), GROUND_REFLECTION_GAIN);
 }
 
-/** Positions a call in a space. Its loudness depends only on `position.distanceM`. */
+/** Spherical spreading from 0 LUFS at one meter, for every species. */
+export const getCallLoudness = (distanceM: Meters): Decibels => -toDb(distanceM);
+
+/** Positions a call in a space, at the loudness that `position.distanceM` implies. */
 export function spatializeCall(
   random: Random,
   call: Mono,
@@ -74,5 +78,5 @@ export function spatializeCall(
   addWithGroundReflection(random, dry, call, position);
   // Normalized first, because the raw level may be under the loudness meter's absolute gate.
   const wet = atLevel(applyReverbAtDistance(random, dry, space, position.distanceM), 0);
-  return scaleStereo(wet, fromDb(-loudness(wet)) / position.distanceM);
+  return scaleStereo(wet, fromDb(getCallLoudness(position.distanceM) - loudness(wet)));
 }

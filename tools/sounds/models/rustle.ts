@@ -3,7 +3,6 @@ import type { Hertz } from '@/types/units';
 import { modulate, swell, type Curve } from '../kit/curves';
 import { poissonTimes } from '../kit/events';
 import { bandPass, filter } from '../kit/filters';
-import { decayed } from '../kit/modes';
 import { whiteNoise } from '../kit/noise';
 import type { Random, Range } from '../kit/random';
 import { add, fromDb, rms, silence, type Decibels, type Mono } from '../kit/signal';
@@ -20,7 +19,7 @@ interface Foliage {
 }
 
 const COLLISION_VARIANT_COUNT = 120;
-const COLLISION_SEC: Range = [0.02, 0.09];
+const COLLISION_SEC: Range = [0.04, 0.12];
 const COLLISIONS_PER_FLUTTER: Range = [2, 7];
 /** The amplitude of the nearest leaf over that of the farthest. */
 const MAX_PROXIMITY_GAIN = 6;
@@ -28,12 +27,12 @@ const BRANCH_SWAY_HZ: Hertz = 2;
 const BRANCH_SWAY_DB = 1.5;
 const SPEED_EXPONENT = 1.8;
 
-/** The friction noise of two blades that meet and slide apart. */
+/** The friction noise of two blades that slide past each other. It has no impact transient. */
 function renderCollision(random: Random, bladeHz: Range): Mono {
   const seconds = random.logBetween(...COLLISION_SEC);
   const friction = modulate(
     whiteNoise(random, seconds),
-    (time) => (time / seconds) * decayed(time, seconds),
+    (time) => Math.sin((Math.PI * time) / seconds) ** 2,
   );
   return filter(friction, bandPass(random.logBetween(...bladeHz), 1.8));
 }

@@ -1,17 +1,27 @@
 import type { Gap } from '@/types/sound';
 import type { Seconds } from '@/types/units';
 
-import { fadeEnds } from '../kit/curves';
+import { ease, modulate, type Curve } from '../kit/curves';
 import { loudness } from '../kit/loudness';
 import type { Position } from '../kit/place';
-import { Random } from '../kit/random';
-import { durationOf, eachChannel, mix, toFrames, type Decibels, type Stereo } from '../kit/signal';
+import { Random, type Range } from '../kit/random';
+import {
+  addStereo,
+  durationOf,
+  eachChannel,
+  fromDb,
+  mix,
+  stereoSilence,
+  type Decibels,
+  type Stereo,
+} from '../kit/signal';
 import type { Space } from '../kit/space';
 import { renderBout, type Bout } from '../models/animals/chorus';
 import { mixSequence } from '../models/animals/sequence';
 import type { Species } from '../models/animals/species';
-import { renderNoiseFloor, spatializeCall } from '../models/outdoors';
+import { getCallLoudness, spatializeCall } from '../models/outdoors';
 import type { TakesRecipe } from '../recipe';
+import { renderHabitatExcerpt, type Habitat } from './habitat';
 
 /** One take of a foreground animal. */
 export interface Solo extends Position {
@@ -30,18 +40,31 @@ interface SoloPool {
   gap: Gap;
 }
 
+interface PoolOverBed extends SoloPool {
+  overBedDb: Decibels;
+}
+
+interface StandalonePool extends SoloPool {
+  ambience: Habitat;
+  /** The ambience's loudness relative to the nearest solo. It is the same in every take. */
+  ambienceDb: Decibels;
+  /** How long a take continues after its last call. */
+  tailSec: Range;
+}
+
 /** The reverb decay, as a fraction of its 60 dB time, after which a bed masks the tail. */
-const MASKED_TAIL_FRACTION = 0.5;
-const NOISE_FADE_IN_SEC = 0.3;
-const NOISE_FADE_OUT_SEC = 1.2;
+const MASKED_TAIL_FRACTION = 0.45;
+const AMBIENCE_FADE_SEC = 1.2;
+
+/** Overlaps standalone takes by about one fade, so that their ambience is continuous. */
+export const CROSSFADE_GAP: Gap = { minSec: -1.8, maxSec: -0.8 };
 
 function renderSolo(random: Random, solo: Solo, space: Space, tailSec: Seconds): Stereo {
   const { species, traitSeed, bout, reply } = solo;
   const renderCall = species.createIndividual(traitSeed ? new Random(traitSeed) : random);
   const dry = bout ? renderBout(random, renderCall, bout) : renderCall(random);
-  const wet = eachChannel(spatializeCall(random, dry, solo, space), (channel) =>
-    channel.subarray(0, toFrames(durationOf(dry) + tailSec)),
-  );
+  const wet = stereoSilence(durationOf(dry) + tailSec);
+  addStereo(wet, spatializeCall(random, dry, solo, space));
   if (!reply) return wet;
   const wetReply = renderSolo(random, reply, space, tailSec);
   return eachChannel(wet, (channel, side) =>
@@ -53,12 +76,7 @@ function renderSolo(random: Random, solo: Solo, space: Space, tailSec: Seconds):
 }
 
 /** Takes for a sound with a bed. Masked reverb tails are cut, so more takes fit the budget. */
-export function createTakesOverBed({
-  space,
-  solos,
-  gap,
-  overBedDb,
-}: SoloPool & { overBedDb: Decibels }): TakesRecipe {
+export function createTakesOverBed({ space, solos, gap, overBedDb }: PoolOverBed): TakesRecipe {
   const tailSec = MASKED_TAIL_FRACTION * space.decaySec;
   return {
     count: solos.length,
@@ -68,23 +86,31 @@ export function createTakesOverBed({
   };
 }
 
-/** Takes for a short sound. Each has its whole tail, and a noise floor relative to its loudness. */
-export function createStandaloneTakes({
-  space,
-  solos,
-  gap,
-  noiseFloorDb,
-}: SoloPool & { noiseFloorDb: Decibels }): TakesRecipe {
+/** Renders a habitat at `lufs`, with equal-power fades at both ends. */
+function renderAmbience(
+  random: Random,
+  seconds: Seconds,
+  habitat: Habitat,
+  lufs: Decibels,
+): Stereo {
+  const ambience = renderHabitatExcerpt(random, seconds, habitat);
+  const gain = fromDb(lufs - loudness(ambience));
+  const getGain: Curve = (time) =>
+    gain * Math.sqrt(ease(Math.min(time, seconds - time) / AMBIENCE_FADE_SEC));
+  return eachChannel(ambience, (channel) => modulate(channel, getGain));
+}
+
+/** Takes for a short sound, which has no bed. Each take carries its own faint ambience. */
+export function createStandaloneTakes(pool: StandalonePool): TakesRecipe {
+  const { space, solos, gap, ambience, ambienceDb, tailSec } = pool;
+  const nearestM = Math.min(...solos.map(({ distanceM }) => distanceM));
+  const ambienceLufs = getCallLoudness(nearestM) + ambienceDb;
   return {
     count: solos.length,
     gap,
     render: (random, index) => {
-      const solo = renderSolo(random, solos[index], space, space.decaySec);
-      const noise = renderNoiseFloor(random, durationOf(solo[0]), loudness(solo) + noiseFloorDb);
-      const fadedNoise = eachChannel(noise, (channel) =>
-        fadeEnds(channel, NOISE_FADE_IN_SEC, NOISE_FADE_OUT_SEC),
-      );
-      return mix(solo, fadedNoise);
+      const solo = renderSolo(random, solos[index], space, random.between(...tailSec));
+      return mix(solo, renderAmbience(random, durationOf(solo[0]), ambience, ambienceLufs));
     },
   };
 }

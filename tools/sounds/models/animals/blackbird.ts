@@ -11,7 +11,7 @@ import { renderNotes, type Voice } from './voice';
 
 const VOICE: Voice = {
   harmonicsDb: [0, -31, -35, -48],
-  jitter: 0.005,
+  jitter: 0.007,
   breathDb: -32,
   attack: 0.25,
   release: 0.28,

@@ -35,12 +35,13 @@ export function renderChorus(
 ): Stereo {
   const paddedSec = loopSec + MAX_CALL_SEC;
   const dry = stereoSilence(paddedSec);
+  const callTimes = schedule(random.fork('schedule'), loopSec, count);
   const distanceRanks = random.shuffle(Array.from({ length: count }, (_, index) => index));
   distanceRanks.forEach((rank, directionIndex) => {
     const stream = random.fork(rank);
     const renderCall = species[rank % species.length].createIndividual(stream);
     const getFading = swell(stream, loopSec, FADING_HZ, FADING_DB);
-    const calls = schedule(stream, loopSec).map((startSec) => ({
+    const calls = callTimes[rank].map((startSec) => ({
       signal: renderCall(stream),
       startSec,
       gain: getFading(startSec),

@@ -12,8 +12,8 @@ import type { Species } from './species';
 const ABDOMEN: Resonance[] = [
   { hz: 2300, q: 6, levelDb: -17 },
   { hz: 4400, q: 9, levelDb: 0 },
-  { hz: 5700, q: 7, levelDb: -4 },
-  { hz: 8800, q: 5, levelDb: -16 },
+  { hz: 5700, q: 7, levelDb: -8 },
+  { hz: 8800, q: 5, levelDb: -21 },
 ];
 
 /** Cicada orni: one short burst, of the several that it produces each second. */
@@ -37,7 +37,7 @@ export const ASH_CICADA: Species = {
 /** Lyristes plebejus: a long buzz that builds, pulses with the abdomen's movement, and decays. */
 export const COMMON_CICADA: Species = {
   createIndividual: (traits) => {
-    const bodySize = traits.logNormal(0.95, 0.06);
+    const bodySize = traits.logNormal(1, 0.06);
     const ribRateHz = traits.between(210, 270);
     const tremoloHz = traits.between(4.5, 7);
     return (random) => {

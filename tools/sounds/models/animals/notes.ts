@@ -1,4 +1,4 @@
-import type { Hertz, Seconds } from '@/types/units';
+import type { Gain, Hertz, Seconds } from '@/types/units';
 
 import type { Random, Range } from '../../kit/random';
 import type { Decibels } from '../../kit/signal';
@@ -21,6 +21,8 @@ export interface Note {
   gapSec: Seconds;
   levelDb: Decibels;
   vibrato?: Vibrato;
+  /** The gain at evenly spaced times. Default: constant. */
+  envelope?: Gain[];
 }
 
 /** Notes whose contours are ratios of a base pitch that is chosen later. */
@@ -30,7 +32,7 @@ export function createNote(
   seconds: Seconds,
   contour: Hertz[],
   gapSec: Seconds,
-  options: Partial<Pick<Note, 'levelDb' | 'vibrato'>> = {},
+  options: Partial<Pick<Note, 'levelDb' | 'vibrato' | 'envelope'>> = {},
 ): Note {
   return { seconds, contour, gapSec, levelDb: 0, ...options };
 }
@@ -48,7 +50,7 @@ export function transformNotes(
   }));
 }
 
-/** Repeats a syllable, with gain ramping from `startDb` to 0 and pitch from 1 to `endPitchScale`. */
+/** Repeats a syllable. Gain ramps from `startDb` to 0, and pitch from 1 to `endPitchScale`. */
 export function createTrill(
   syllable: Note[],
   count: number,

@@ -1,18 +1,19 @@
 import type { Hertz } from '@/types/units';
 
+import { curveThrough } from '../../kit/curves';
 import type { Random } from '../../kit/random';
-import { createNote, createTrill, transformNotes, type Motif } from './notes';
+import { createNote, createTrill, transformNotes, type Note } from './notes';
 import type { Species } from './species';
 import { renderNotes, type Voice } from './voice';
 
 /** With the bill closed, the inflated throat radiates mostly the fundamental. */
 const HOOT_VOICE: Voice = {
-  harmonicsDb: [0, -32, -37],
-  jitter: 0.008,
-  breathDb: -24,
-  attack: 0.09,
-  release: 0.22,
-  pitchSag: 0.15,
+  harmonicsDb: [0, -33, -38, -54],
+  jitter: 0.005,
+  breathDb: -28,
+  attack: 0.05,
+  release: 0.2,
+  pitchSag: 0.2,
 };
 
 const CONTACT_VOICE: Voice = {
@@ -24,39 +25,59 @@ const CONTACT_VOICE: Voice = {
   pitchSag: 0.1,
 };
 
-/** An arched note that falls at its end, and the long pause after it. */
-function composeHoot(random: Random): Motif {
-  const contour = [
-    random.between(0.94, 0.98),
-    0.995,
-    1,
-    0.99,
-    0.96,
-    0.9,
-    random.between(0.8, 0.85),
-  ];
-  return [createNote(random.between(0.68, 0.9), contour, random.between(2.2, 3.2))];
+/** The quaver's pitch, as a ratio of the hoot's, from its start (0) to its end (1). */
+const getQuaverPitch = curveThrough([
+  [0, 0.92],
+  [0.3, 0.99],
+  [0.55, 0.97],
+  [0.8, 0.94],
+  [1, 0.88],
+]);
+/** The pulses are nearly separate at the start, merge in the middle, and separate again. */
+const getPulseDepth = curveThrough([
+  [0, 1],
+  [0.25, 0.95],
+  [0.45, 0.2],
+  [0.65, 0.25],
+  [1, 0.8],
+]);
+/** The drop in pitch between fully separate pulses, as a fraction of the pitch. */
+const PULSE_PITCH_DROP = 0.14;
+/** One pulse's drop in air pressure, at evenly spaced times. */
+const PULSE_SHAPE = [0.1, 0, 0.15, 0.85, 1];
+
+/** An arched note that swells and then falls, and the long pause after it. */
+function composeHoot(random: Random): Note {
+  const contour = [random.between(0.96, 0.99), 0.995, 1, 0.995, 0.975, 0.94, 0.89, 0.83];
+  const envelope = [0.55, 0.7, random.between(0.7, 1), 1, 0.85, 0.7];
+  return createNote(random.between(0.7, 0.92), contour, random.between(2.2, 3.2), { envelope });
 }
 
-/** A short, low note, then a long one that starts as separate pulses and ends in vibrato. */
-function composeQuaver(random: Random): Motif {
-  const pulse = createNote(0.065, [0.88, 0.93, 0.9], 0.02, { levelDb: -1 });
-  const vibrato = { hz: random.between(11, 14), pitchDepth: 0.018, gainDepth: 0.45 };
-  return [
-    createNote(0.11, [0.76, 0.79], random.between(0.45, 0.65), { levelDb: -9 }),
-    ...createTrill([pulse], random.integer(3, 5), { endPitchScale: 1.05, startDb: -5 }),
-    createNote(random.between(0.75, 1), [0.96, 0.985, 0.965, 0.93, 0.84], 0, {
-      vibrato,
-      levelDb: 1,
-    }),
-  ];
+/** The short, low note that precedes the quaver. */
+function composeGraceNote(random: Random): Note {
+  const envelope = [0, 0.8, 1, 0.8];
+  return createNote(0.15, [0.74, 0.77], random.between(0.45, 0.62), { levelDb: -12, envelope });
+}
+
+/** One long note of pressure pulses, each of which modulates pitch and gain together. */
+function composeQuaver(random: Random): Note {
+  const pulseCount = random.integer(10, 14);
+  const drops = Array.from({ length: pulseCount }, (_, index) => {
+    const depth = getPulseDepth(index / (pulseCount - 1)) * random.between(0.7, 1);
+    return PULSE_SHAPE.map((drop) => drop * depth);
+  }).flat();
+  const contour = drops.map(
+    (drop, index) => getQuaverPitch(index / (drops.length - 1)) * (1 - PULSE_PITCH_DROP * drop),
+  );
+  const envelope = drops.map((drop) => 1 - drop);
+  return createNote(pulseCount / random.between(11, 12.5), contour, 0, { envelope });
 }
 
 /** A male Strix aluco: hoot, pause and quaver. `peakHz` is the top of the hoot. */
 export function createMaleTawnyOwl(peakHz: Hertz): Species {
   return {
     createIndividual: () => (random) => {
-      const song = [...composeHoot(random), ...composeQuaver(random)];
+      const song = [composeHoot(random), composeGraceNote(random), composeQuaver(random)];
       return renderNotes(random, HOOT_VOICE, transformNotes(song, { pitchScale: peakHz }));
     },
   };

@@ -1,4 +1,4 @@
-import type { Hertz } from '@/types/units';
+import type { Seconds } from '@/types/units';
 
 import { drift, ease, lerp, modulate, swell, type Curve } from '../../kit/curves';
 import { filter, lowPass } from '../../kit/filters';
@@ -27,35 +27,41 @@ export interface Voice {
 const NO_VIBRATO: Vibrato = { hz: 0, pitchDepth: 0, gainDepth: 0 };
 const JITTER_HZ = 90;
 const SHIMMER_HZ = 35;
-const SHIMMER_DB = 1.6;
-/** The bandwidth of the breath noise, as a fraction of the pitch. */
-const BREATH_BANDWIDTH = 0.15;
+/** Shimmer and jitter have one cause, unsteady air pressure, so they scale together. */
+const SHIMMER_DB_PER_JITTER = 180;
+const BREATH_BANDWIDTH_HZ = 400;
 
-/** Interpolates a note's contour with a Catmull-Rom spline, so that its slope is continuous. */
-function interpolateContour({ contour, seconds }: Note): Curve {
-  const lastIndex = contour.length - 1;
-  const getPoint = (index: number): Hertz => contour[Math.min(lastIndex, Math.max(0, index))];
+/** Interpolates evenly spaced points with a Catmull-Rom spline, so that its slope is continuous. */
+function createSpline(points: number[], seconds: Seconds): Curve {
+  const lastIndex = points.length - 1;
+  const getPoint = (index: number): number => points[Math.min(lastIndex, Math.max(0, index))];
   return (time) => {
     const position = (lastIndex * time) / seconds;
     const index = Math.floor(position);
     const t = position - index;
-    const [a, b, c, d] = [index - 1, index, index + 1, index + 2].map(getPoint);
+    const [a, b, c, d] = [
+      getPoint(index - 1),
+      getPoint(index),
+      getPoint(index + 1),
+      getPoint(index + 2),
+    ];
     return b + (t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)))) / 2;
   };
 }
 
-function applyBreathNoise(random: Random, tone: Mono, hz: Hertz, levelDb: Decibels): Mono {
-  const noise = filter(whiteNoise(random, durationOf(tone)), lowPass(BREATH_BANDWIDTH * hz));
+function applyBreathNoise(random: Random, tone: Mono, levelDb: Decibels): Mono {
+  const noise = filter(whiteNoise(random, durationOf(tone)), lowPass(BREATH_BANDWIDTH_HZ));
   const depth = fromDb(levelDb) / rms(noise);
   return tone.map((sample, i) => sample * (1 + depth * noise[i]));
 }
 
 function renderNote(random: Random, voice: Voice, note: Note): Mono {
-  const { seconds, vibrato = NO_VIBRATO } = note;
+  const { seconds, contour, vibrato = NO_VIBRATO, envelope = [1] } = note;
   const detune = random.logNormal(1, voice.jitter);
-  const getContour = interpolateContour(note);
+  const getContour = createSpline(contour, seconds);
+  const getEnvelope = createSpline(envelope, seconds);
   const getJitter = drift(random, seconds, JITTER_HZ);
-  const getShimmer = swell(random, seconds, SHIMMER_HZ, SHIMMER_DB);
+  const getShimmer = swell(random, seconds, SHIMMER_HZ, SHIMMER_DB_PER_JITTER * voice.jitter);
   const getPhaseDrift = drift(random, seconds, vibrato.hz / 4);
   const getVibrato: Curve = (time) => Math.sin(TAU * vibrato.hz * time + getPhaseDrift(time));
   const getPressure: Curve = (time) =>
@@ -66,9 +72,12 @@ function renderNote(random: Random, voice: Voice, note: Note): Mono {
     lerp(1 - voice.pitchSag, 1, getPressure(time)) *
     (detune + vibrato.pitchDepth * getVibrato(time) + voice.jitter * getJitter(time));
   const getGain: Curve = (time) =>
-    getPressure(time) * getShimmer(time) * (1 - (vibrato.gainDepth * (1 - getVibrato(time))) / 2);
+    getPressure(time) *
+    getEnvelope(time) *
+    getShimmer(time) *
+    (1 - (vibrato.gainDepth * (1 - getVibrato(time))) / 2);
   const tone = oscillate(seconds, getPitch, voice.harmonicsDb);
-  return modulate(applyBreathNoise(random, tone, note.contour[0], voice.breathDb), getGain);
+  return modulate(applyBreathNoise(random, tone, voice.breathDb), getGain);
 }
 
 /** Renders notes in sequence, with random variation in pitch, level and timing. */

@@ -8,10 +8,10 @@ import { createNote } from './notes';
 import type { Species } from './species';
 import { renderNotes, type Voice } from './voice';
 
-const SHELL_MODE_COUNT = 36;
+const SHELL_MODE_COUNT = 60;
 const MAX_MODE_HZ = 10_000;
 /** The cycles in which a mode of dry wood decays by 60 dB. */
-const DECAY_CYCLES = 70;
+const DECAY_CYCLES = 45;
 /** The bill's contact time low-passes each strike at this frequency. */
 const CONTACT_CUTOFF_HZ = 3000;
 const TAIL_SEC = 0.15;
@@ -28,8 +28,8 @@ function createTrunkModes(random: Random, cavityHz: Hertz): Mode[] {
     return { hz, decaySec: random.logNormal(DECAY_CYCLES / hz, 0.25), gain };
   });
   return [
-    { hz: cavityHz, decaySec: 0.09, gain: 0.5 },
-    { hz: cavityHz * random.between(2.1, 2.5), decaySec: 0.07, gain: -1.1 },
+    { hz: cavityHz, decaySec: 0.06, gain: 0.45 },
+    { hz: cavityHz * random.between(2.1, 2.5), decaySec: 0.04, gain: -1.8 },
     ...shellModes,
   ];
 }
@@ -42,7 +42,7 @@ function renderDrumRoll(random: Random, modes: Mode[]): Mono {
   let startSec = 0;
   for (let index = 0; index < strikeCount; index++) {
     const progress = index / (strikeCount - 1);
-    const force = (index === 0 ? 0.7 : 1) * lerp(1, 0.3, ease(1.4 * progress - 0.45));
+    const force = (index === 0 ? 0.7 : 1) * lerp(1, 0.15, ease(1.4 * progress - 0.45));
     for (const mode of modes) {
       const gain = mode.gain * random.logNormal(force, 0.15);
       addMode(output, { ...mode, gain }, startSec + getDispersionDelay(mode.hz));

@@ -1,6 +1,6 @@
 import { WOODLAND } from '../../kit/space';
 import { BLACKBIRD } from '../../models/animals/blackbird';
-import { createSteadySchedule } from '../../models/animals/callSchedule';
+import { createTurnSchedule } from '../../models/animals/callSchedule';
 import {
   CHAFFINCH,
   CHIFFCHAFF,
@@ -18,38 +18,38 @@ import { createTakesOverBed } from '../soloTakes';
 export const dawnBirds: Recipe = {
   id: 'dawn-birds',
   bed: createHabitatBed(31.4, {
-    space: { ...WOODLAND, trebleDecaySec: 0.9, wetDb: 0 },
+    space: { ...WOODLAND, trebleDecaySec: 0.9, wetDb: -4 },
     noiseFloorDb: -20,
     populations: [
       // An improvised phrase would mark the loop, so these are dense enough to mask each other.
       {
         species: [BLACKBIRD, ROBIN, BLACKBIRD, SONG_THRUSH],
-        count: 28,
-        schedule: createSteadySchedule([3.5, 5.5], 0.1),
+        count: 12,
+        schedule: createTurnSchedule(5.2),
         distanceM: [110, 140],
-        levelDb: -5,
+        levelDb: -9,
       },
       // These repeat one song several times per loop, so no single song marks it.
       {
         species: [WILLOW_WARBLER, CHAFFINCH, WREN, CHIFFCHAFF, GREAT_TIT],
-        count: 13,
-        schedule: createSteadySchedule([5, 8.5], 0.08),
-        distanceM: [70, 120],
-        levelDb: -1,
+        count: 12,
+        schedule: createTurnSchedule(7.8),
+        distanceM: [65, 115],
+        levelDb: 0,
       },
       {
         species: [WOOD_PIGEON],
         count: 4,
-        schedule: createSteadySchedule([2.8, 3.6], 0.03),
+        schedule: createTurnSchedule(4.5),
         distanceM: [150, 200],
-        levelDb: -19,
+        levelDb: -22,
       },
     ],
   }),
   takes: createTakesOverBed({
     space: { ...WOODLAND, decaySec: 1.05, wetDb: -3 },
-    gap: { minSec: -1.2, maxSec: 5.5 },
-    overBedDb: 6,
+    gap: { minSec: -1.2, maxSec: 6.5 },
+    overBedDb: 7,
     solos: [
       { species: BLACKBIRD, direction: -0.35, distanceM: 25 },
       { species: BLACKBIRD, direction: -0.35, distanceM: 27 },

@@ -17,7 +17,7 @@ export const crickets: Recipe = {
         species: [FIELD_CRICKET],
         count: 4,
         schedule: createSteadySchedule([0.42, 0.75], 0.06),
-        distanceM: [6, 16],
+        distanceM: [5, 16],
         directions: [-0.8, 0.8],
         levelDb: 0,
       },
@@ -33,7 +33,7 @@ export const crickets: Recipe = {
         count: 5,
         schedule: createSteadySchedule([0.45, 0.6], 0.02),
         distanceM: [18, 60],
-        levelDb: -8,
+        levelDb: -10,
       },
       {
         species: [TRILLING_CRICKET],

@@ -14,6 +14,7 @@ const BOUT_SCHEDULE = createBoutSchedule({
 
 export const frogPond: Recipe = {
   id: 'frog-pond',
+  peakCeilingDb: -7,
   bed: createHabitatBed(33.9, {
     space: POND,
     noiseFloorDb: -13,
@@ -56,16 +57,16 @@ export const frogPond: Recipe = {
       {
         species: LEOPARD_FROG,
         direction: 0.35,
-        distanceM: 11,
+        distanceM: 13,
         bout: { callCount: 2, periodSec: 1.2 },
       },
       {
         species: LEOPARD_FROG,
         direction: -0.2,
-        distanceM: 14,
+        distanceM: 16,
         bout: { callCount: 2, periodSec: 1.5 },
       },
-      { species: LEOPARD_FROG, direction: -0.65, distanceM: 13 },
+      { species: LEOPARD_FROG, direction: -0.65, distanceM: 16 },
       {
         species: SPRING_PEEPER,
         direction: 0.75,
