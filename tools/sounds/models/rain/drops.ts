@@ -1,11 +1,19 @@
-import type { Gain, Seconds } from '@/types/units';
+import type { Gain, Hertz, Seconds } from '@/types/units';
 
 import type { Millimeters } from '../../kit/bubble';
 import { lerp, type Curve } from '../../kit/curves';
 import { poissonTimes } from '../../kit/events';
+import { filter, lowPass } from '../../kit/filters';
 import { addPlaced, type Position } from '../../kit/place';
 import type { Random, Range } from '../../kit/random';
-import { atLevel, stereoSilence, type Decibels, type Mono, type Stereo } from '../../kit/signal';
+import {
+  atLevel,
+  eachChannel,
+  stereoSilence,
+  type Decibels,
+  type Mono,
+  type Stereo,
+} from '../../kit/signal';
 import { getImpactForce, type Surface } from './raindrop';
 
 /** The drops that land on one surface, near enough to be resolved individually. */
@@ -17,6 +25,8 @@ export interface DropPopulation {
   diameterScaleMm: Millimeters;
   distanceM: Range;
   levelDb: Decibels;
+  /** The low-pass cutoff of a window or a wall between the drops and the listener. */
+  barrierCutoffHz?: Hertz;
 }
 
 interface Drop {
@@ -30,6 +40,8 @@ interface Drop {
 
 /** Drops share this many rendered impacts, evenly spaced in diameter. */
 const IMPACT_COUNT = 900;
+/** The film of water on every surface limits how fast an impact can rise. */
+const IMPACT_BANDWIDTH_HZ = 11_000;
 const STEREO_WIDTH = 0.9;
 const CEILING_DROPS_PER_SEC = 1;
 const TAIL_THRESHOLD: Gain = 0.001;
@@ -62,18 +74,22 @@ function getAmplitudeCeiling(drops: Drop[], seconds: Seconds): Gain {
   return Math.min(...descending.slice(0, Math.ceil(CEILING_DROPS_PER_SEC * seconds)));
 }
 
-/** Renders a population whose rate is `dropsPerSec` multiplied by `intensity`. */
+/** Renders a population whose rate is `dropsPerSec` multiplied by `getIntensity`. */
 export function renderDrops(
   random: Random,
   seconds: Seconds,
   population: DropPopulation,
-  intensity: Curve,
+  getIntensity: Curve,
 ): Stereo {
   const renderImpact = population.surface(random.fork('surface'));
   const impacts = Array.from({ length: IMPACT_COUNT }, (_, index) =>
     trimTail(renderImpact(lerp(...population.diameterMm, index / IMPACT_COUNT))),
   );
-  const times = poissonTimes(random, seconds, (time) => population.dropsPerSec * intensity(time));
+  const times = poissonTimes(
+    random,
+    seconds,
+    (time) => population.dropsPerSec * getIntensity(time),
+  );
   const drops = times.map((time) => createDrop(random, time, population));
   const ceiling = getAmplitudeCeiling(drops, seconds);
 
@@ -88,5 +104,7 @@ export function renderDrops(
       gainAtOneMeter,
     );
   }
-  return atLevel(output, population.levelDb);
+  const bandwidth = lowPass(population.barrierCutoffHz ?? IMPACT_BANDWIDTH_HZ);
+  const filtered = eachChannel(output, (channel) => filter(channel, bandwidth));
+  return atLevel(filtered, population.levelDb);
 }

@@ -22,8 +22,11 @@ export interface Spray {
 const FALL_TO_RISE_RATIO = 16;
 /** A slope or a film of water changes the contact time by this factor. */
 const CONTACT_TIME_FACTOR: Range = [0.6, 2];
+// The depth of water at the impact point sets the level and the pitch of each splash.
+const SPLASH_GAIN_SPREAD = 0.5;
+const SPLASH_HZ: Range = [2600, 9500];
 const DROPLETS_PER_MM = 5;
-const DROPLET_HZ: Range = [2200, 12_000];
+const DROPLET_HZ_SPREAD = 0.3;
 const DROPLET_DECAY_CYCLES: Range = [3, 12];
 
 /** Terminal velocity in meters per second. */
@@ -53,10 +56,12 @@ export function addSpray(
   diameterMm: Millimeters,
   spray: Spray,
 ): void {
+  const splashGain = random.logNormal(spray.gain, SPLASH_GAIN_SPREAD);
+  const splashHz = random.logBetween(...SPLASH_HZ);
   for (let index = 0; index < DROPLETS_PER_MM * diameterMm; index++) {
-    const hz = random.logBetween(...DROPLET_HZ);
+    const hz = random.logNormal(splashHz, DROPLET_HZ_SPREAD);
     const decaySec = random.between(...DROPLET_DECAY_CYCLES) / hz;
-    const gain = random.normal(0, spray.gain);
+    const gain = random.normal(0, splashGain);
     addMode(target, { hz, decaySec, gain }, random.exponential(spray.meanFlightSec));
   }
 }

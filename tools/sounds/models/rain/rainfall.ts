@@ -1,7 +1,6 @@
 import type { Seconds } from '@/types/units';
 
 import { lerp, modulate, type Curve, type Points } from '../../kit/curves';
-import { filter, lowPass } from '../../kit/filters';
 import { diffuseNoise, spectrumThrough } from '../../kit/noise';
 import { panGains } from '../../kit/place';
 import type { Random } from '../../kit/random';
@@ -27,32 +26,32 @@ export interface RainScene {
 
 /** The wash averages over many eddies, so its amplitude follows the local ones only weakly. */
 const WASH_TURBULENCE_EXPONENT = 0.2;
-/** The film of water on every surface limits how fast an impact can rise. */
-const IMPACT_BANDWIDTH_HZ = 11_000;
 const SURGE_PAN_WIDTH = 0.6;
 
-/** Renders a scene. `intensity` multiplies the number of drops, near and far. */
+/** Renders a scene. `getIntensity` multiplies the number of drops, near and far. */
 export function renderRain(
   random: Random,
   seconds: Seconds,
   { populations, wash, turbulence, space }: RainScene,
-  intensity: Curve = () => 1,
+  getIntensity: Curve = () => 1,
 ): Stereo {
-  const eddies = gustySpeed(random.fork('eddies'), seconds, turbulence);
+  const getEddyFactor = gustySpeed(random.fork('eddies'), seconds, turbulence);
   const layers = populations.map((population, index) =>
-    renderDrops(random.fork(index), seconds, population, (time) => intensity(time) * eddies(time)),
+    renderDrops(
+      random.fork(index),
+      seconds,
+      population,
+      (time) => getIntensity(time) * getEddyFactor(time),
+    ),
   );
-  const direct = eachChannel(mix(...layers), (channel) =>
-    filter(channel, lowPass(IMPACT_BANDWIDTH_HZ)),
-  );
-  const nearField = inSpace(random.fork('space'), direct, space);
+  const nearField = inSpace(random.fork('space'), mix(...layers), space);
   if (!wash) return nearField;
 
   const noise = diffuseNoise(random.fork('wash'), seconds, spectrumThrough(wash.spectrum));
   const farField = eachChannel(noise, (channel) =>
     modulate(
       channel,
-      (time) => Math.sqrt(intensity(time)) * eddies(time) ** WASH_TURBULENCE_EXPONENT,
+      (time) => Math.sqrt(getIntensity(time)) * getEddyFactor(time) ** WASH_TURBULENCE_EXPONENT,
     ),
   );
   return mix(nearField, atLevel(farField, wash.levelDb));
@@ -60,9 +59,9 @@ export function renderRain(
 
 /** Renders the extra rain that one gust carries from one side of the listener to the other. */
 export function renderSurge(random: Random, seconds: Seconds, scene: RainScene): Stereo {
-  const envelope = gustShape(random, seconds);
+  const getEnvelope = gustShape(random, seconds);
   const startDirection = SURGE_PAN_WIDTH * random.pick([-1, 1]);
-  const surge = renderRain(random, seconds, scene, (time) => envelope(time) ** 1.5);
+  const surge = renderRain(random, seconds, scene, (time) => getEnvelope(time) ** 1.5);
   return eachChannel(surge, (channel, side) =>
     modulate(
       channel,

@@ -1,9 +1,11 @@
 import type { Gain, Seconds } from '@/types/units';
 
+import type { Millimeters } from '../../kit/bubble';
 import { lerp } from '../../kit/curves';
-import { filter, highPass } from '../../kit/filters';
+import { filter, highPass, type Biquad } from '../../kit/filters';
 import { ring, type Mode } from '../../kit/modes';
 import type { Random, Range } from '../../kit/random';
+import type { Mono } from '../../kit/signal';
 import { addSpray, applyContactFilter, type Spray, type Surface } from './raindrop';
 
 /** Steel, glass or fabric in a frame: every drop on a panel excites the same modes. */
@@ -20,6 +22,8 @@ interface Sheet {
   clickGain: Gain;
   /** The lowest frequency that an impact excites: low in mid-panel, high beside a fixing. */
   cutoffHz: Range;
+  /** Resonances common to every panel, such as those of evenly spaced ribs. */
+  resonances?: Biquad[];
   spray: Spray;
 }
 
@@ -47,17 +51,26 @@ function sampleModeShape(random: Random): number {
   return Math.cos(Math.PI * random.unit()) * Math.cos(Math.PI * random.unit());
 }
 
+function renderVibration(
+  random: Random,
+  sheet: Sheet,
+  panel: Mode[],
+  diameterMm: Millimeters,
+): Mono {
+  const { clickGain, cutoffHz, resonances = [] } = sheet;
+  const response = ring(
+    panel.map((mode) => ({ ...mode, gain: mode.gain * sampleModeShape(random) })),
+  );
+  response[0] += clickGain;
+  const cutoff = highPass(random.logBetween(...cutoffHz), CUTOFF_Q);
+  return filter(applyContactFilter(random, response, diameterMm), cutoff, ...resonances);
+}
+
 export function createSheetSurface(sheet: Sheet): Surface {
   return (random) => {
     const panels = Array.from({ length: sheet.panelCount }, () => createPanelModes(random, sheet));
     return (diameterMm) => {
-      const modes = random
-        .pick(panels)
-        .map((mode) => ({ ...mode, gain: mode.gain * sampleModeShape(random) }));
-      const response = ring(modes);
-      response[0] += sheet.clickGain;
-      const vibration = applyContactFilter(random, response, diameterMm);
-      const impact = filter(vibration, highPass(random.logBetween(...sheet.cutoffHz), CUTOFF_Q));
+      const impact = renderVibration(random, sheet, random.pick(panels), diameterMm);
       addSpray(impact, random, diameterMm, sheet.spray);
       return impact;
     };

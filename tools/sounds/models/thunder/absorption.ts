@@ -18,16 +18,16 @@ function getAbsorptionPerKm(hz: Hertz): Decibels {
 }
 
 /**
- * Attenuates each block of `source` by the air along `pathLengthM` at that time. Over kilometers
- * the roll-off is far steeper than the two-pole filter in `throughAir`.
+ * Attenuates each block of `source` by the air along its own path. Over kilometers the roll-off is
+ * far steeper than the two-pole filter in `throughAir`.
  */
-export function applyAirAbsorption(source: Mono, pathLengthM: Curve): Mono {
+export function applyAirAbsorption(source: Mono, getPathLengthM: Curve): Mono {
   const output = silence(durationOf(source));
   for (let centerSec = 0; centerSec < durationOf(source) + HOP_SEC; centerSec += HOP_SEC) {
     const block = silence(2 * HOP_SEC);
     add(block, source, HOP_SEC - centerSec);
     const bins = toBins(fadeEnds(block, HOP_SEC, HOP_SEC), BLOCK_FRAMES);
-    const pathKm = pathLengthM(centerSec) / 1000;
+    const pathKm = getPathLengthM(centerSec) / 1000;
     for (let bin = 0; bin <= BLOCK_FRAMES / 2; bin++) {
       const gain = fromDb(-pathKm * getAbsorptionPerKm((bin * SAMPLE_RATE) / BLOCK_FRAMES));
       bins[2 * bin] *= gain;

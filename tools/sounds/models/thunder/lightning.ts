@@ -11,7 +11,7 @@ export interface LightningChannel extends Position {
   /** Its mean angle away from the listener. At 0 it lies broadside and arrives all at once. */
   tiltRad: number;
   gain: Gain;
-  /** The median duration of its shock waves, which is shorter for a thinner channel. */
+  /** The median duration of its shock waves after 3 km. A thinner channel's are shorter. */
   shockSec: Seconds;
   /** The deviation of its level from one segment to the next. */
   roughnessDb: Decibels;
@@ -33,6 +33,11 @@ const BEND_SCALES = [
 const SEGMENT_M = 8;
 /** The channel's radius varies along it, and the duration of its shock waves in proportion. */
 const RADIUS_VARIATION = { lengthM: 150, depthDb: 3.5 };
+/** Refraction focuses the sound of some sections on the listener, which makes the peals. */
+const FOCUSING = { lengthM: 90, depthDb: 4 };
+/** A cylindrical shock wave lengthens with the fourth root of the distance that it travels. */
+const STRETCH_EXPONENT = 0.25;
+const REFERENCE_DISTANCE_M = 3000;
 const DIRECTION_DEVIATION = 0.35;
 const DURATION_SPREAD = 0.7;
 /** Below 1, this puts the peak current nearer a channel's start than its end. */
@@ -43,20 +48,31 @@ export function* generateShocks(random: Random, channel: LightningChannel): Gene
   const { lengthM } = channel;
   const bends = BEND_SCALES.map((scale) => ({
     angleRad: scale.angleRad,
-    curve: drift(random, lengthM, 1 / scale.lengthM),
+    getBend: drift(random, lengthM, 1 / scale.lengthM),
   }));
-  const roughness = swell(random, lengthM, 1 / SEGMENT_M, channel.roughnessDb);
-  const radius = swell(random, lengthM, 1 / RADIUS_VARIATION.lengthM, RADIUS_VARIATION.depthDb);
+  const getRoughness = swell(random, lengthM, 1 / SEGMENT_M, channel.roughnessDb);
+  const getRadius = swell(random, lengthM, 1 / RADIUS_VARIATION.lengthM, RADIUS_VARIATION.depthDb);
+  const getFocusing = swell(
+    random.fork('focusing'),
+    lengthM,
+    1 / FOCUSING.lengthM,
+    FOCUSING.depthDb,
+  );
   let { distanceM } = channel;
   for (let offsetM = 0; offsetM < lengthM; offsetM += STEP_M) {
-    const bendRad = bends.reduce((sum, { angleRad, curve }) => sum + angleRad * curve(offsetM), 0);
+    const bendRad = bends.reduce(
+      (sum, { angleRad, getBend }) => sum + angleRad * getBend(offsetM),
+      0,
+    );
     distanceM += STEP_M * Math.sin(channel.tiltRad + bendRad);
     const current = Math.sin(Math.PI * (offsetM / lengthM) ** TAPER_EXPONENT);
+    const gain = channel.gain * current * getRoughness(offsetM) * getFocusing(offsetM);
+    const stretch = getRadius(offsetM) * (distanceM / REFERENCE_DISTANCE_M) ** STRETCH_EXPONENT;
     yield {
       distanceM: distanceM + random.between(0, STEP_M),
       direction: random.normal(channel.direction, DIRECTION_DEVIATION),
-      gain: (channel.gain * current * roughness(offsetM)) / Math.sqrt(radius(offsetM)),
-      durationSec: random.logNormal(channel.shockSec * radius(offsetM), DURATION_SPREAD),
+      gain: gain / Math.sqrt(stretch),
+      durationSec: random.logNormal(channel.shockSec * stretch, DURATION_SPREAD),
     };
   }
 }

@@ -1,6 +1,6 @@
 import type { Gain, Seconds } from '@/types/units';
 
-import { fadeEnds, modulate, type Points } from '../../kit/curves';
+import { curveThrough, fadeEnds, modulate, swell, type Curve, type Points } from '../../kit/curves';
 import { filter, highPass } from '../../kit/filters';
 import { limitCrest } from '../../kit/limiter';
 import { loudness } from '../../kit/loudness';
@@ -10,7 +10,6 @@ import {
   atLevel,
   eachChannel,
   fromDb,
-  mix,
   stereoSilence,
   toFrames,
   type Decibels,
@@ -18,9 +17,9 @@ import {
   type Mono,
   type Stereo,
 } from '../../kit/signal';
-import { inSpace, type Space } from '../../kit/space';
 import { applyAirAbsorption } from './absorption';
 import { generateShocks, type LightningChannel } from './lightning';
+import { applyTerrainEchoes } from './terrain';
 
 /** One lightning flash: a main channel that recedes through the cloud, and its branches. */
 export interface Flash {
@@ -41,25 +40,16 @@ const MAIN_CHANNEL_TORTUOSITY = 1.65;
 /** The main channel tapers to silence, so this much of it arrives before the take starts. */
 const MAIN_CHANNEL_OFFSET_M = 90;
 const BRANCH = { tiltRad: 0.45, lengthM: 1400, shockSec: 0.0013, roughnessDb: 2 };
-const LEADER = { tiltRad: 0.9, lengthM: 420, shockSec: 0.0003, roughnessDb: 6 };
+const LEADER = { tiltRad: 0.9, lengthM: 600, shockSec: 0.0004, roughnessDb: 4 };
 const STEREO_WIDTH = 0.45;
 
-const NEAR_REFLECTIONS: Space = {
-  decaySec: 0.22,
-  trebleDecaySec: 0.18,
-  firstEchoSec: 0.006,
-  echoesPerSec: 400,
-  wetDb: 2,
-};
-const TERRAIN_ECHOES: Space = {
-  decaySec: 5,
-  trebleDecaySec: 3,
-  firstEchoSec: 0.08,
-  echoesPerSec: 200,
-  wetDb: -5,
-};
-/** Late arrivals cross cloud or graze the ground, which absorb this many times more than air. */
-const LATE_ABSORPTION_FACTOR = 1.8;
+/** Absorption relative to clear air, by arrival time: late sound crosses cloud or grazes ground. */
+const getAbsorptionFactor = curveThrough([
+  [1.5, 1],
+  [6, 1.8],
+]);
+/** Each part of the channel is heard through a different depth of cloud and rain. */
+const ABSORPTION_VARIATION = { rateHz: 1.5, depthDb: 2 };
 const HIGH_PASS_HZ = 38;
 const FADE_OUT_FRACTION = 0.3;
 // An instant onset, or a clap far above the mean level, would startle.
@@ -67,7 +57,7 @@ const FADE_IN_SEC = 0.5;
 const CREST_WINDOW_SEC = 0.04;
 const MAX_CREST_DB = 9;
 
-const toDistance = (seconds: Seconds): Meters => seconds * SPEED_OF_SOUND_M_PER_SEC;
+const getTravelDistance = (seconds: Seconds): Meters => seconds * SPEED_OF_SOUND_M_PER_SEC;
 
 function createChannels(random: Random, flash: Flash): LightningChannel[] {
   const { seconds, distanceM, branches, leadersDb } = flash;
@@ -78,11 +68,11 @@ function createChannels(random: Random, flash: Flash): LightningChannel[] {
       ...MAIN_CHANNEL,
       distanceM: distanceM - MAIN_CHANNEL_OFFSET_M,
       direction: 0,
-      lengthM: MAIN_CHANNEL_TORTUOSITY * toDistance(seconds),
+      lengthM: MAIN_CHANNEL_TORTUOSITY * getTravelDistance(seconds),
     },
     ...branches.map(([arrivalSec, levelDb], index) => ({
       ...BRANCH,
-      distanceM: distanceM + toDistance(arrivalSec),
+      distanceM: distanceM + getTravelDistance(arrivalSec),
       direction: startDirection * Math.cos((Math.PI * (index + 0.5)) / branches.length),
       gain: fromDb(levelDb),
     })),
@@ -104,9 +94,12 @@ function addNWave(target: Mono, startSec: Seconds, durationSec: Seconds, gain: G
   }
 }
 
-function renderChannel(random: Random, channel: LightningChannel, flash: Flash): Stereo {
+function renderDirectSound(random: Random, flash: Flash): Stereo {
   const output = stereoSilence(flash.seconds);
-  for (const shock of generateShocks(random, channel)) {
+  const shocks = createChannels(random, flash).flatMap((channel, index) => [
+    ...generateShocks(random.fork(index), channel),
+  ]);
+  for (const shock of shocks) {
     const arrivalSec = (shock.distanceM - flash.distanceM) / SPEED_OF_SOUND_M_PER_SEC;
     // A line source spreads cylindrically.
     const gain = shock.gain / Math.sqrt(shock.distanceM);
@@ -114,8 +107,15 @@ function renderChannel(random: Random, channel: LightningChannel, flash: Flash):
       addNWave(output[side], arrivalSec, shock.durationSec, pan * gain),
     );
   }
-  // Each channel has its own angle of incidence, and so its own near reflections.
-  return inSpace(random, output, NEAR_REFLECTIONS);
+  return output;
+}
+
+/** The length of clear air that would absorb as much as the real path, by arrival time. */
+function createPathLengthCurve(random: Random, { seconds, distanceM }: Flash): Curve {
+  const { rateHz, depthDb } = ABSORPTION_VARIATION;
+  const getVariation = swell(random, seconds, rateHz, depthDb);
+  return (time) =>
+    distanceM + getAbsorptionFactor(time) * getVariation(time) * getTravelDistance(time);
 }
 
 function applyEnvelope(signal: Mono, seconds: Seconds): Mono {
@@ -125,16 +125,11 @@ function applyEnvelope(signal: Mono, seconds: Seconds): Mono {
 
 /** Renders the thunder of one flash. All of it is emitted at once, and arrives by distance. */
 export function renderThunder(random: Random, flash: Flash): Stereo {
-  const { seconds, distanceM, levelDb = 0 } = flash;
-  const arrivals = createChannels(random, flash).map((channel, index) =>
-    renderChannel(random.fork(index), channel, flash),
-  );
-  const echoed = inSpace(random.fork('terrain'), mix(...arrivals), TERRAIN_ECHOES);
+  const { seconds, levelDb = 0 } = flash;
+  const getPathLengthM = createPathLengthCurve(random.fork('absorption'), flash);
+  const echoed = applyTerrainEchoes(random.fork('terrain'), renderDirectSound(random, flash));
   const output = eachChannel(echoed, (signal) => {
-    const absorbed = applyAirAbsorption(
-      signal.subarray(0, toFrames(seconds)),
-      (time) => distanceM + LATE_ABSORPTION_FACTOR * toDistance(time),
-    );
+    const absorbed = applyAirAbsorption(signal.subarray(0, toFrames(seconds)), getPathLengthM);
     return applyEnvelope(filter(absorbed, highPass(HIGH_PASS_HZ)), seconds);
   });
   const normalized = atLevel(limitCrest(output, CREST_WINDOW_SEC, MAX_CREST_DB), 0);

@@ -1,17 +1,11 @@
 import type { Seconds } from '@/types/units';
 
-import { renderGutterDrips, type Leak } from '../../models/rain/gutter';
 import { renderSurge, type RainScene } from '../../models/rain/rainfall';
 import type { Recipe, TakesRecipe } from '../../recipe';
 import { createRainBed } from './bed';
+import { GUTTER_DRIPS } from './gutterDrips';
 import { BRANCH_DRIPS, DOWNPOUR, DRIZZLE, FOLIAGE_RAIN, STREET_RAIN } from './openAirScenes';
-import { TENT_RAIN, TIN_ROOF_RAIN, WINDOW_RAIN } from './shelteredScenes';
-
-const GUTTER_LEAKS: Leak[] = [
-  { meanIntervalSec: 0.42, bubbleRadiusMm: 1.7, direction: -0.3, distanceM: 1.5 },
-  { meanIntervalSec: 0.7, bubbleRadiusMm: 1.1, direction: 0.55, distanceM: 1.8 },
-  { meanIntervalSec: 1.1, bubbleRadiusMm: 2.4, direction: 0.3, distanceM: 3.5 },
-];
+import { TENT_RAIN, TIN_ROOF_DRIPS, TIN_ROOF_RAIN, WINDOW_RAIN } from './shelteredScenes';
 
 function createSurgeTakes(
   scene: RainScene,
@@ -26,7 +20,16 @@ function createSurgeTakes(
 export const rainRecipes: Recipe[] = [
   { id: 'drizzle', peakCeilingDb: -6, bed: createRainBed(42.1, DRIZZLE) },
   { id: 'steady-rain', peakCeilingDb: -6, bed: createRainBed(44.6, STREET_RAIN) },
-  { id: 'rain-on-tin', peakCeilingDb: -6, bed: createRainBed(51.1, TIN_ROOF_RAIN) },
+  {
+    id: 'rain-on-tin',
+    peakCeilingDb: -6,
+    bed: createRainBed(45.1, TIN_ROOF_RAIN),
+    takes: {
+      ...createSurgeTakes(TIN_ROOF_DRIPS, [1.2, 1.6, 2, 2.4, 2.8]),
+      gap: { minSec: 1, maxSec: 9 },
+      overBedDb: -4,
+    },
+  },
   {
     id: 'downpour',
     peakCeilingDb: -6,
@@ -34,7 +37,7 @@ export const rainRecipes: Recipe[] = [
     takes: {
       ...createSurgeTakes(DOWNPOUR, [6.5, 7.5, 9]),
       gap: { minSec: -2, maxSec: 7 },
-      overBedDb: -4,
+      overBedDb: -2,
     },
   },
   { id: 'rain-on-glass', peakCeilingDb: -6, bed: createRainBed(38.6, WINDOW_RAIN) },
@@ -49,13 +52,5 @@ export const rainRecipes: Recipe[] = [
     },
   },
   { id: 'rain-on-canvas', peakCeilingDb: -6, bed: createRainBed(39.1, TENT_RAIN) },
-  {
-    id: 'gutter-drips',
-    peakCeilingDb: -6,
-    takes: {
-      count: 6,
-      gap: { minSec: -0.6, maxSec: 0.4 },
-      render: (random) => renderGutterDrips(random, random.between(4, 7), GUTTER_LEAKS),
-    },
-  },
+  GUTTER_DRIPS,
 ];

@@ -3,7 +3,7 @@ import type { Flash } from '../../models/thunder/thunder';
 export const DISTANT_FLASHES: Flash[] = [
   {
     seconds: 9.5,
-    distanceM: 4000,
+    distanceM: 3200,
     branches: [
       [0.4, -5],
       [2.2, 1],
@@ -12,7 +12,7 @@ export const DISTANT_FLASHES: Flash[] = [
   },
   {
     seconds: 8,
-    distanceM: 6500,
+    distanceM: 5000,
     branches: [
       [0.8, 0],
       [3.6, -2],
@@ -21,7 +21,7 @@ export const DISTANT_FLASHES: Flash[] = [
   },
   {
     seconds: 9,
-    distanceM: 5000,
+    distanceM: 4000,
     branches: [
       [0.3, -6],
       [1.5, -2],
@@ -113,64 +113,6 @@ export const ROLLING_FLASHES: Flash[] = [
       [2.8, -4],
       [5.6, 1],
       [6.5, 0],
-    ],
-  },
-];
-
-export const NEAR_FLASHES: Flash[] = [
-  {
-    seconds: 10,
-    distanceM: 250,
-    leadersDb: 3,
-    branches: [
-      [0.2, 3],
-      [0.9, 2],
-      [3, 4],
-      [5.2, 3],
-    ],
-  },
-  {
-    seconds: 9,
-    distanceM: 400,
-    leadersDb: 5,
-    branches: [
-      [0.4, 4],
-      [1.7, 2],
-      [2.5, 3],
-      [4.8, 2],
-    ],
-  },
-  {
-    seconds: 10,
-    distanceM: 200,
-    leadersDb: 1,
-    branches: [
-      [0.3, 3],
-      [2.6, 5],
-      [3.5, 3],
-      [5.6, 3],
-    ],
-  },
-  {
-    seconds: 9.5,
-    distanceM: 500,
-    leadersDb: 5,
-    branches: [
-      [0.2, 2],
-      [1.1, 4],
-      [3.6, 3],
-      [5, 1],
-    ],
-  },
-  {
-    seconds: 10.5,
-    distanceM: 300,
-    leadersDb: 3,
-    branches: [
-      [0.6, 4],
-      [2.2, 2],
-      [4.4, 5],
-      [6.2, 2],
     ],
   },
 ];

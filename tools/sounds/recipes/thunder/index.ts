@@ -1,9 +1,10 @@
 import { renderThunder, type Flash } from '../../models/thunder/thunder';
 import type { Recipe, TakesRecipe } from '../../recipe';
 import { createRainBed } from '../rain/bed';
-import { DISTANT_FLASHES, NEAR_FLASHES, PASSING_FLASHES, ROLLING_FLASHES } from './flashes';
+import { DISTANT_FLASHES, PASSING_FLASHES, ROLLING_FLASHES } from './flashes';
 import { HEAVY_RAIN, THIN_RAIN } from './scenes';
 import { SQUALL } from './squall';
+import { THUNDERCLAP } from './thunderclap';
 
 function createThunderTakes(flashes: Flash[]): Pick<TakesRecipe, 'count' | 'render'> {
   return {
@@ -18,8 +19,8 @@ export const thunderRecipes: Recipe[] = [
     bed: createRainBed(31.35, THIN_RAIN),
     takes: {
       ...createThunderTakes(DISTANT_FLASHES),
-      gap: { minSec: -3, maxSec: 26 },
-      overBedDb: 0,
+      gap: { minSec: 3, maxSec: 36 },
+      overBedDb: 1,
     },
     peakCeilingDb: -6,
   },
@@ -28,7 +29,7 @@ export const thunderRecipes: Recipe[] = [
     bed: createRainBed(32.35, HEAVY_RAIN),
     takes: {
       ...createThunderTakes(PASSING_FLASHES),
-      gap: { minSec: -3, maxSec: 22 },
+      gap: { minSec: 2, maxSec: 32 },
       overBedDb: 0,
     },
     peakCeilingDb: -6,
@@ -38,8 +39,5 @@ export const thunderRecipes: Recipe[] = [
     id: 'rolling-thunder',
     takes: { ...createThunderTakes(ROLLING_FLASHES), gap: { minSec: -4, maxSec: -0.5 } },
   },
-  {
-    id: 'thunderclap',
-    takes: { ...createThunderTakes(NEAR_FLASHES), gap: { minSec: -1, maxSec: 2.5 } },
-  },
+  THUNDERCLAP,
 ];

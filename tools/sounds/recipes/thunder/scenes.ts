@@ -1,15 +1,15 @@
 import { OPEN_GROUND } from '../../kit/space';
 import type { RainScene } from '../../models/rain/rainfall';
-import { GRASS, LEAVES, PAVEMENT, PUDDLE, SOIL } from '../rain/surfaces';
+import { GRASS, LEAVES, PAVEMENT, PUDDLE } from '../rain/surfaces';
 
 export const THIN_RAIN: RainScene = {
   populations: [
     {
-      surface: SOIL,
-      dropsPerSec: 1000,
-      diameterMm: [0.7, 2.4],
+      surface: LEAVES,
+      dropsPerSec: 800,
+      diameterMm: [0.7, 2.2],
       diameterScaleMm: 0.4,
-      distanceM: [1.2, 8],
+      distanceM: [1.1, 7],
       levelDb: 0,
     },
     {
@@ -18,20 +18,20 @@ export const THIN_RAIN: RainScene = {
       diameterMm: [1.2, 3],
       diameterScaleMm: 0.5,
       distanceM: [1, 5],
-      levelDb: -7,
+      levelDb: -9,
     },
   ],
   wash: {
     spectrum: [
-      [30, 4],
-      [80, 8],
-      [300, 1],
+      [30, 8],
+      [80, 12],
+      [300, 2],
       [1000, 0],
-      [3000, -5],
-      [8000, -11],
-      [16_000, -25],
+      [3000, -4],
+      [8000, -9],
+      [16_000, -22],
     ],
-    levelDb: 2,
+    levelDb: 3,
   },
   turbulence: { eddySec: 3, intensity: 0.15 },
   space: OPEN_GROUND,

@@ -69,7 +69,7 @@ export const SQUALL: Recipe = {
     count: GUSTS.length,
     render: renderSquallTake,
     gap: { minSec: 1, maxSec: 14 },
-    overBedDb: -1,
+    overBedDb: 1,
   },
   peakCeilingDb: -6,
 };
