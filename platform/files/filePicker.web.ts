@@ -15,8 +15,8 @@ export const systemFilePicker: FilePicker = {
     return {
       name: file.name,
       size: file.size,
-      // IndexedDB may store a File as a reference to the original. It copies a Blob.
-      storeFile: (fileName) => writeBlob(fileName, new Blob([file])),
+      // Streaming forces a copy. A File, or a Blob that wraps one, only references the original.
+      storeFile: async (fileName) => writeBlob(fileName, await new Response(file.stream()).blob()),
       deleteTemporaryCopy: () => URL.revokeObjectURL(assets[0].uri),
     };
   },

@@ -1,6 +1,9 @@
+import { rm, writeFile } from 'node:fs/promises';
+
 import {
   createNoiseSignal,
   createWav,
+  readFixture,
   REJECTED_FILES,
   TONE_FILES,
 } from '@/test/support/audioFixtures';
@@ -12,6 +15,7 @@ import {
   getNameField,
   getPreviewSheet,
   listStoredAudio,
+  openSource,
   pickFile,
   previewFile,
   savePreview,
@@ -38,6 +42,20 @@ test('a supported file imports as a clean 1.5 s loop', async ({ page, output }) 
       await button(page, 'Pause').click();
     });
   }
+});
+
+test('an imported sound still plays after its original is deleted', async ({ page, output }) => {
+  const originalPath = test.info().outputPath('original.wav');
+  await writeFile(originalPath, readFixture('tone.wav'));
+  await openApp(page);
+  const fileChooser = page.waitForEvent('filechooser');
+  await openSource(page, 'Import');
+  await (await fileChooser).setFiles(originalPath);
+  await savePreview(page);
+
+  await rm(originalPath);
+  await button(page, 'original').click();
+  await output.expectSound();
 });
 
 test('the suggested name is the file name without its extension', async ({ page }) => {
