@@ -11,7 +11,7 @@ export interface OwnFile {
   localPath: string;
 }
 
-export type AudioFile = { assetPath: string } | OwnFile;
+type AudioFile = { assetPath: string } | OwnFile;
 
 export interface Source {
   /** Stops it at once and frees its audio. */

@@ -2,7 +2,7 @@ import type { Bytes } from '@/types/units';
 
 import type { ExternalFile } from './audioDirectory';
 
-export interface PickedFile extends ExternalFile {
+interface PickedFile extends ExternalFile {
   name: string;
   /** Null if the document provider reports no size. */
   size: Bytes | null;

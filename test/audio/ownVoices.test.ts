@@ -121,7 +121,8 @@ test('a stream is silent after its trim end even if beats stop', async () => {
 
 test('a stream shows as paused when Android destroys the activity', async () => {
   await playFile(createWav(STREAMED_SEC, toneSignal));
+  const nextState = new Promise((resolve) => phone.stores.playback.subscribe(resolve));
   phone.streamHost.unmount();
-  await phone.pass(1);
+  await nextState;
   expect(phone.stores.playback.getState().sounding).toBeNull();
 });

@@ -4,6 +4,7 @@ import { createAudioOutput } from '@/platform/audio/audioOutput';
 import { fetchDownloader } from '@/platform/downloader';
 import { audioDirectory } from '@/platform/files/audioDirectory';
 import { systemFilePicker } from '@/platform/files/filePicker';
+import { isStreamed } from '@/rules/own/limits';
 import { pendingLoads } from '@/test/doubles/audioContext/phoneFiles';
 import { renderStretch } from '@/test/doubles/audioContext/render';
 import { SimulatedContext } from '@/test/doubles/audioContext/standard';
@@ -36,6 +37,7 @@ export async function launchNativeFilePhone() {
     advance: (seconds) => getAudioContext()?.run(seconds),
   };
   const streamHost = create(<audioOutput.StreamHost />);
+  await audioOutput.waitForStreamHost();
   const phone = await launchPhone({
     audioDirectory,
     audioOutput,
@@ -64,7 +66,8 @@ export async function playUserSound(phone, sound, layerFields) {
     phone.tap(),
     aMix('Test', [createUserLayer(sound, layerFields)]),
   );
-  await settle();
+  // React mounts the two players of a streamed sound asynchronously.
+  while (isStreamed(sound.durationSec) && pendingLoads.length < 2) await settle();
   await Promise.all(pendingLoads.splice(0));
 }
 
