@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('./tools/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('ogg');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

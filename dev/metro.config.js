@@ -1,9 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('../tools/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('ogg');
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

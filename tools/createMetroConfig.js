@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** Returns the Metro config that both project roots share. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push('ogg');
+  // Inline requires evaluate each module at its first use instead of at launch.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};
