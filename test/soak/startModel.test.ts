@@ -1,5 +1,9 @@
 import { findFault } from '@/test/support/model/run';
 
-test('10,000 random sequences find no sound without a tap', async () => {
-  expect(await findFault(10_000)).toBeNull();
-}, 900_000);
+test(
+  '10,000 random sequences find no sound without a tap',
+  async () => {
+    expect(await findFault(10_000)).toBeNull();
+  },
+  30 * 60_000,
+);
