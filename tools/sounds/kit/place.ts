@@ -17,7 +17,7 @@ const HALF_POWER_AT_1_KHZ_M = 600;
 const ABSORPTION_EXPONENT = 1.3;
 
 /** Dulls a sound as a stretch of air does. */
-export function throughAir(source: Mono, distanceM: Meters): Mono {
+function throughAir(source: Mono, distanceM: Meters): Mono {
   const cutoff = 1000 * (HALF_POWER_AT_1_KHZ_M / distanceM) ** (1 / ABSORPTION_EXPONENT);
   return cutoff < SAMPLE_RATE / 2 ? filter(source, lowPass(cutoff, 0.6)) : source;
 }

@@ -11,7 +11,7 @@ export interface SoundAudio {
 }
 
 /** Mixes the takes over the looping bed on the app's own schedule, for measurement. */
-export function renderPerformance(
+function renderPerformance(
   drawFraction: () => number,
   { bed, takes }: SoundAudio,
   seconds: Seconds,

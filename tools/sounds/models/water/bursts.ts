@@ -17,7 +17,7 @@ export interface BurstOptions {
   rangeDb: Decibels;
 }
 
-export interface Grain {
+interface Grain {
   startSec: Seconds;
   gain: Gain;
   /** Shared by all grains of one burst. */
