@@ -37,7 +37,7 @@ export const thunderRecipes: Recipe[] = [
   SQUALL,
   {
     id: 'rolling-thunder',
-    takes: { ...createThunderTakes(ROLLING_FLASHES), gap: { minSec: -4, maxSec: -0.5 } },
+    takes: { ...createThunderTakes(ROLLING_FLASHES), gap: { minSec: -3, maxSec: -1.5 } },
   },
   THUNDERCLAP,
 ];
