@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { clamp } from '@/rules/numbers';
-import { radius, space, themedStyles, usePalette } from '@/theme';
+import { radius, themedStyles, usePalette, wash } from '@/theme';
 
 const TABS = [
   { name: 'index', icon: 'view-grid' },
@@ -43,7 +43,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={icon} size={24} color={palette[tone]} />
+            <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+              <Icon name={icon} size={24} color={palette[tone]} />
+            </View>
             <AppText
               variant="tab"
               tone={tone}
@@ -71,11 +73,13 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.x1,
+    gap: 2,
     height: TAB_BAR_HEIGHT,
     maxWidth: 120,
     borderRadius: radius.small,
     outlineOffset: -4,
   },
+  icon: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: radius.pill },
+  selectedIcon: { backgroundColor: wash(palette.accent) },
   tight: { letterSpacing: 0 },
 }));
