@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { getSliderProps } from '@/components/ui/sliderProps';
 import { getTrimStep } from '@/rules/own/trim';
@@ -43,11 +44,15 @@ export function TrimHandle({
   const { t } = useTranslation();
   const styles = useStyles();
   const isStart = edge === 'trimStartSec';
+  // Not `translationX`, which omits the movement before the gesture activates.
+  const originX = useSharedValue(0);
+  const getDragTime = (x: number): Seconds => committedTime + (x - originX.get()) / pointsPerSec;
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX(DRAG_SLOP)
-    .onUpdate(({ translationX }) => onDrag(committedTime + translationX / pointsPerSec))
-    .onEnd(({ translationX }) => onCommit(committedTime + translationX / pointsPerSec));
+    .onBegin(({ absoluteX }) => originX.set(absoluteX))
+    .onUpdate(({ absoluteX }) => onDrag(getDragTime(absoluteX)))
+    .onEnd(({ absoluteX }) => onCommit(getDragTime(absoluteX)));
   const slider = {
     label: t(`own.trim.${edge}.handle`),
     value: time,
