@@ -1,3 +1,3 @@
-const createMetroConfig = require('./tools/createMetroConfig');
+const createMetroConfig = require('./createMetroConfig');
 
 module.exports = createMetroConfig(__dirname);

@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-const createMetroConfig = require('../tools/createMetroConfig');
+const createMetroConfig = require('../createMetroConfig');
 
 const config = createMetroConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
