@@ -1,6 +1,6 @@
 import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { memo, type ReactElement, useMemo, useRef } from 'react';
-import { type FlatList, type ListRenderItem, useWindowDimensions } from 'react-native';
+import { type FlatList, Keyboard, type ListRenderItem, useWindowDimensions } from 'react-native';
 
 import { GridLine } from '@/components/library/GridLine';
 import { type GridRow, planGrid } from '@/components/library/gridPlan';
@@ -41,7 +41,7 @@ export const PickerGrid = memo(function PickerGrid({ sections }: Props): ReactEl
         initialNumToRender={INITIAL_ROW_COUNT}
         // @ts-expect-error The library's useScrollHandler calls onScroll, but its types omit it.
         onScroll={follow}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />
     </>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -60,8 +60,10 @@ export function MixList({ query }: { query: string }): ReactElement {
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
       scrollEnabled={isScrollEnabled}
-      onScrollBeginDrag={() => setSwipedId(null)}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => {
+        setSwipedId(null);
+        Keyboard.dismiss();
+      }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
