@@ -10,6 +10,8 @@ const ES_MODULES = [
   'uuid',
 ];
 
+const SWC_OPTIONS = { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } };
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dist'],
@@ -20,6 +22,8 @@ const inNode = (displayName, folders) => ({
   ...shared,
   displayName,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
+  // These tests load no React Native code, so they can skip its slow Babel preset.
+  transform: { '\\.[jt]sx?$': ['@swc/jest', SWC_OPTIONS] },
   // Sample loops call Math millions of times, and a sandbox global is slow to look up.
   sandboxInjectedGlobals: ['Math'],
   testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.ts`),
@@ -29,13 +33,16 @@ const onPhone = (os, otherOs) => ({
   ...shared,
   displayName: os,
   preset: `jest-expo/${os}`,
+  setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: [`\\.${otherOs}\\.test\\.`],
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // With a cold cache, a file's first test also transforms every route that it renders.
+  testTimeout: 180_000,
   projects: [
     inNode('logic', ['rules', 'stores', 'services', 'audio', 'sounds', 'project']),
     onPhone('ios', 'android'),

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumPath } from './tools/chromium';
+import { CHROMIUM_ARGS, chromiumPath } from './tools/chromium';
 
 export default defineConfig({
   projects: [
@@ -9,8 +9,8 @@ export default defineConfig({
   ],
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  // Most tests wait on real time, not on the processor.
-  workers: 2,
+  // Tests that wait on real audio leave the CPU idle, so this suits two cores.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -19,6 +19,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     locale: 'en-US',
-    launchOptions: { executablePath: chromiumPath(), args: ['--use-fake-device-for-media-stream'] },
+    // Animations are slow to render without a GPU. Tests that depend on them switch them on.
+    reducedMotion: 'reduce',
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: [...CHROMIUM_ARGS, '--use-fake-device-for-media-stream'],
+    },
   },
 });

@@ -15,3 +15,6 @@ export function chromiumPath(): string {
       : `None of ${COMMANDS.join(', ')} is on PATH. Install Chromium, or set CHROMIUM_PATH.`,
   );
 }
+
+/** Chromium otherwise loads two hidden address-bar pages for each window, a second of CPU time. */
+export const CHROMIUM_ARGS = ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'];

@@ -168,7 +168,7 @@ for (const colorScheme of ['dark', 'light']) {
   test(`the Mixer has no accessibility violations in the ${colorScheme} theme`, async ({
     page,
   }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.emulateMedia({ colorScheme });
     await openMixer(page, [
       aLayer('owl', { mode: 'spaced', x: -0.6 }),
       aLayer('river', { x: 0.6 }),

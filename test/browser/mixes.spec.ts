@@ -86,7 +86,7 @@ test('a mix that is deleted while playing keeps playing as a draft', async ({ pa
 
 for (const colorScheme of ['dark', 'light']) {
   test(`Mixes has no accessibility violations in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.emulateMedia({ colorScheme });
     await openApp(page, {}, '/mixes');
     await dragMouse(getStarterCard(page), [-150, 0]);
     await button(page, 'Rename').hover();

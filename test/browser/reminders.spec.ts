@@ -7,7 +7,7 @@ const MONDAY_22_29 = Date.parse('2027-01-11T22:29Z');
 const REMINDER = createReminder(STARTER_TARGET, createWeeklyTiming([1], '22:30'));
 const REMINDER_RECORDS = { [`reminders/${REMINDER.id}`]: REMINDER };
 
-test.use({ permissions: ['notifications'], timezoneId: 'UTC', reducedMotion: 'reduce' });
+test.use({ permissions: ['notifications'], timezoneId: 'UTC' });
 
 /** Records the page's real `Notification` objects, which Playwright cannot otherwise reach. */
 function recordNotifications(page) {

@@ -40,7 +40,7 @@ for (const colorScheme of ['dark', 'light']) {
   test(`Settings and its sheets have no axe violations in the ${colorScheme} theme`, async ({
     page,
   }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.emulateMedia({ colorScheme });
     await openSettings(page);
     await expectAccessible(page);
     for (const title of SHEET_TITLES) {

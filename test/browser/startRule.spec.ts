@@ -1,7 +1,7 @@
 import { button, expect, openApp, sheet, test } from './support/fixtures';
 import { getCenter, startTouch } from './support/touch';
 
-test.use({ hasTouch: true });
+test.use({ hasTouch: true, reducedMotion: 'no-preference' });
 test.beforeEach(({ page }) => openApp(page));
 
 test('a touch on a tile plays it', async ({ page, output }) => {

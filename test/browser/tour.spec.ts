@@ -2,7 +2,7 @@ import { button, expect, openApp, openTab, sheet, test } from './support/fixture
 import { closeSheet, getRadio } from './support/mixer';
 import { addFile } from './support/ownAudio';
 
-test.use({ permissions: ['notifications'] });
+test.use({ permissions: ['notifications'], reducedMotion: 'no-preference' });
 
 test('a tour of every feature requests nothing beyond the app’s origin', async ({
   page,

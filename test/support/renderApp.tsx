@@ -11,13 +11,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
 }));
 
-// The library's Android entry requires native modules at import time.
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 // The router's test library mocks reanimated, and that mock lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 

@@ -23,8 +23,6 @@ import {
 
 const ALAC_FILE = ['lossless.m4a', /kind of m4a \(ALAC\) cannot be played here/];
 
-test.use({ reducedMotion: 'reduce' });
-
 test('a supported file imports as a clean 1.5 s loop', async ({ page, output }) => {
   test.slow();
   await openApp(page);

@@ -13,7 +13,7 @@ import { getPreviewSheet, listStoredAudio, openSource, savePreview } from '../su
 let server;
 test.beforeAll(async () => (server = await startLinkServer()));
 test.afterAll(() => server.stopServer());
-test.use({ reducedMotion: 'reduce', expectedErrors: /^Failed to load resource/ });
+test.use({ expectedErrors: /^Failed to load resource/ });
 
 const getLinkMessage = (page, text) => sheet(page, 'Link').getByText(text, { exact: true });
 

@@ -12,7 +12,7 @@ import {
 } from '../support/ownAudio';
 import { getCenter, startTouch } from '../support/touch';
 
-test.use({ hasTouch: true, reducedMotion: 'reduce' });
+test.use({ hasTouch: true });
 
 test('a saved sound is scrolled into view', async ({ page }) => {
   await openApp(page);

@@ -1,8 +1,6 @@
 import { button, expect, openApp, openTab, sheet, test } from '../support/fixtures';
 import { getNameField, openSource, savePreview } from '../support/ownAudio';
 
-test.use({ reducedMotion: 'reduce' });
-
 test('acceptance check 8: a denied microphone shows an explanation and a settings link', async ({
   page,
 }) => {
