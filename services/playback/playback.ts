@@ -42,6 +42,8 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
   }
   drafts.subscribe(followDraft);
   library.subscribe(followDraft);
+  // Applies the edits made during a load as playback starts, before any layer is audible.
+  playback.subscribe(followDraft);
 
   async function playWhatIsHere(tap: Tap, source: Draft): Promise<void> {
     const parts = partsThatAre('ready', source);
@@ -51,8 +53,6 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
     goneWithout = new Set(partsThatAre('downloadable', source).map(({ sound }) => sound.ref.id));
     const adopt = source === draft() ? undefined : () => editor.replace(source);
     await speaker.start(tap, 'main', parts, adopt);
-    // The draft, or what is on this device, may have changed during the load.
-    followDraft();
   }
 
   async function play(tap: Tap, source: Draft, answered = new Set<string>()): Promise<void> {

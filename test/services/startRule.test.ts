@@ -1,3 +1,4 @@
+import { settle } from '@/test/standIns/clock';
 import { launchPhone } from '@/test/support/phone';
 import { bundled } from '@/test/support/records';
 
@@ -151,6 +152,15 @@ test.each([
   finish();
   expect(await phone.heard()).toEqual([]);
   expect([phone.audioOutput.stages.size, phone.audioSession.isClaimed]).toEqual([0, false]);
+});
+
+test('a layer removed while the draft loads never starts', async () => {
+  phone.services.draft.addSound(phone.sound('white-noise'));
+  phone.services.draft.addSound(phone.sound('pink-noise'));
+  void phone.services.playback.resume(phone.tap());
+  phone.services.draft.removeLayer(phone.draft().layers[0].id);
+  await settle();
+  expect(phone.audioOutput.heard()).toEqual(['pink-noise']);
 });
 
 test('two quick taps on different sounds: only the last plays', async () => {
