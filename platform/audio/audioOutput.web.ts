@@ -7,6 +7,10 @@ import { openWebStage } from './webStage';
 import { loadMedia, unloadMedia } from './webStream';
 
 export function createAudioOutput(): AudioOutput {
+  // Starts Chromium's audio process, which the first AudioContext would otherwise block on.
+  // `mediaDevices` is undefined on an insecure origin.
+  void navigator.mediaDevices?.enumerateDevices();
+
   // An offline context decodes at our rate, and has no way to the speaker.
   let decoder: OfflineAudioContext | undefined;
 
