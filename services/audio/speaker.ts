@@ -139,8 +139,8 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
 
     update(channel, parts) {
       if (playback.getState().sounding !== channel) return;
+      engine?.setLayers(parts, voices.load);
       if (parts.length === 0) stop('emptied');
-      else engine?.setLayers(parts, voices.load);
     },
   };
 }

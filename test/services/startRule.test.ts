@@ -154,14 +154,16 @@ test.each([
   expect([phone.audioOutput.stages.size, phone.audioSession.isClaimed]).toEqual([0, false]);
 });
 
-test('a layer removed while the draft loads never starts', async () => {
-  phone.services.draft.addSound(phone.sound('white-noise'));
-  phone.services.draft.addSound(phone.sound('pink-noise'));
-  void phone.services.playback.resume(phone.tap());
-  phone.services.draft.removeLayer(phone.draft().layers[0].id);
-  await settle();
-  expect(phone.audioOutput.heard()).toEqual(['pink-noise']);
-});
+test.each([[[]], [['pink-noise']]])(
+  'a layer removed while the draft loads never starts (others: %j)',
+  async (otherIds) => {
+    for (const id of ['white-noise', ...otherIds]) phone.services.draft.addSound(phone.sound(id));
+    void phone.services.playback.resume(phone.tap());
+    phone.services.draft.removeLayer(phone.draft().layers[0].id);
+    await settle();
+    expect(phone.audioOutput.heard()).toEqual(otherIds);
+  },
+);
 
 test('two quick taps on different sounds: only the last plays', async () => {
   const finish = tapSlowSound('drizzle');
