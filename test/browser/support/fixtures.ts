@@ -25,11 +25,9 @@ export const test = base.extend({
   /** Console errors that a test provokes on purpose. */
   expectedErrors: [/$^/, { option: true }],
 
-  recordsOutput: [true, { option: true }],
-
-  async context({ context, expectedErrors, recordsOutput }, provide) {
+  async context({ context, expectedErrors }, provide) {
     const faults = [];
-    if (recordsOutput) await context.addInitScript({ path: path.join(__dirname, 'listenIn.js') });
+    await context.addInitScript({ path: path.join(__dirname, 'listenIn.js') });
     await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/])/, (route) => {
       faults.push(`Request to ${route.request().url()}`);
       return route.abort();
