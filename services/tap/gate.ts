@@ -1,3 +1,5 @@
+import { createNanoEvents } from 'nanoevents';
+
 import type { Clock } from '@/ports/clock';
 import type { Milliseconds } from '@/types/units';
 
@@ -9,18 +11,22 @@ export interface TapGate {
   /** Voids every earlier tap, and returns the test of whether the new one is still fresh. */
   admit(): () => boolean;
   voidTaps(): void;
+  onTap(listener: () => void): void;
 }
 
 export function createTapGate(clock: Clock): TapGate {
-  let turn = 0;
+  const events = createNanoEvents<{ tap(): void }>();
+  let latestTapId = 0;
   return {
     admit() {
-      const own = ++turn;
+      const tapId = ++latestTapId;
       const expiresAt = clock.now() + TAP_LIFE_MS;
-      return () => turn === own && clock.now() < expiresAt;
+      events.emit('tap');
+      return () => latestTapId === tapId && clock.now() < expiresAt;
     },
     voidTaps() {
-      turn += 1;
+      latestTapId += 1;
     },
+    onTap: (listener) => events.on('tap', listener),
   };
 }

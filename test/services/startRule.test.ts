@@ -165,6 +165,12 @@ test.each([[[]], [['pink-noise']]])(
   },
 );
 
+test('a tap on a locked sound ends the wait for the sound that was loading', async () => {
+  tapSlowSound('drizzle');
+  await phone.play('river');
+  expect(state().starting).toBeNull();
+});
+
 test('two quick taps on different sounds: only the last plays', async () => {
   const finish = tapSlowSound('drizzle');
   await phone.play('brook');
