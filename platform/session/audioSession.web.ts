@@ -15,7 +15,6 @@ export function createAudioSession(): AudioSession {
   // Chromium drops its controls when the audio context closes, which it does on every pause. A media
   // element keeps them, and this one holds only silence, so the browser can start nothing with it.
   const anchor = new Audio();
-  const silenceUrl = URL.createObjectURL(createSilentWav());
   anchor.loop = true;
   anchor.addEventListener('pause', () => {
     // The browser paused it, as it does for a Stop key.
@@ -32,7 +31,7 @@ export function createAudioSession(): AudioSession {
     mediaSession.setActionHandler('pause', () => events.emit('event', 'remotePause'));
     // Or the controls would show the silence's length, and offer to seek in it.
     mediaSession.setPositionState({ duration: Infinity });
-    anchor.src ||= silenceUrl;
+    anchor.src ||= URL.createObjectURL(createSilentWav());
     if (isPlaying) await anchor.play();
     else anchor.pause();
   }
@@ -42,6 +41,7 @@ export function createAudioSession(): AudioSession {
     mediaSession.playbackState = 'none';
     mediaSession.setActionHandler('play', null);
     mediaSession.setActionHandler('pause', null);
+    URL.revokeObjectURL(anchor.src);
     anchor.removeAttribute('src');
     anchor.load();
   }
