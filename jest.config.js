@@ -5,6 +5,7 @@ const ES_MODULES = [
   '@expo',
   '@gorhom',
   '@audio',
+  '@shopify',
   'nanoevents',
   'standard-navigation',
   'uuid',

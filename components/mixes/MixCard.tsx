@@ -69,7 +69,7 @@ export const MixCard = memo(function MixCard({ mix }: { mix: Mix }): ReactElemen
           </View>
           <View style={styles.badges}>
             {sounds.map((sound, index) => (
-              <LayerBadge key={mix.layers[index].id} sound={sound} size={BADGE_SIZE} />
+              <LayerBadge key={index} sound={sound} size={BADGE_SIZE} />
             ))}
           </View>
         </View>

@@ -1,7 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,16 +15,12 @@ import { SwipeableMix } from './SwipeableMix';
 
 const CARD_GAP = 14;
 const MIN_COLUMN_WIDTH = 320;
-const MIN_ROW_HEIGHT = 190;
-/** A scene is costly to mount, so rows mount one at a time and few are kept. */
-const ROWS_PER_BATCH = 1;
-const WINDOW_SIZE = 5;
 
 /** The saved mixes that match `query`, in as many columns as fit. */
 export function MixList({ query }: { query: string }): ReactElement {
   const mixes = useMixes(query);
   const paddingBottom = useBottomClearance();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const [isScrollEnabled, setIsScrollEnabled] = useState(true);
   const gridWidth = Math.min(width, size.gridWidth) - 2 * space.side;
@@ -35,8 +32,17 @@ export function MixList({ query }: { query: string }): ReactElement {
     if (mixId !== swipedId) setSwipedId(null);
   }
 
+  if (mixes.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
+        <NoMixes isSearching={query !== ''} />
+      </ScrollView>
+    );
+  }
+
+  // A card takes longer than a frame to mount, so this list recycles them.
   return (
-    <FlatList
+    <FlashList
       key={columnCount}
       data={mixes}
       numColumns={columnCount}
@@ -45,7 +51,7 @@ export function MixList({ query }: { query: string }): ReactElement {
         <View
           onTouchStart={() => closeOtherRows(item.id)}
           onFocus={() => closeOtherRows(item.id)}
-          style={[styles.cell, { width: `${100 / columnCount}%` }]}
+          style={styles.cell}
         >
           <SwipeableMix
             mix={item}
@@ -55,17 +61,14 @@ export function MixList({ query }: { query: string }): ReactElement {
           />
         </View>
       )}
-      ListEmptyComponent={<NoMixes isSearching={query !== ''} />}
-      initialNumToRender={Math.floor(height / MIN_ROW_HEIGHT)}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
-      windowSize={WINDOW_SIZE}
+      maintainVisibleContentPosition={{ disabled: true }}
       scrollEnabled={isScrollEnabled}
       onScrollBeginDrag={() => {
         setSwipedId(null);
         Keyboard.dismiss();
       }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={{ paddingBottom, paddingHorizontal: space.side - CARD_GAP / 2 }}
     />
   );
 }
@@ -84,6 +87,5 @@ function NoMixes({ isSearching }: { isSearching: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.side - CARD_GAP / 2 },
   cell: { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
 });
