@@ -18,6 +18,8 @@ interface EngineListener extends StageListener {
 
 export interface Engine {
   setLayers: LayerRack['setLayers'];
+  removeFailedLayers: LayerRack['removeFailedLayers'];
+  hasPlayableLayer: LayerRack['hasPlayableLayer'];
   setFade: Fade['follow'];
   setVolume(volume: number): void;
   /** Ramps to silence, then closes. */
@@ -67,6 +69,8 @@ export function openEngine(
 
   return {
     setLayers: rack.setLayers,
+    removeFailedLayers: rack.removeFailedLayers,
+    hasPlayableLayer: rack.hasPlayableLayer,
     setFade: bus.fade.follow,
     setVolume: bus.setVolume,
     close,

@@ -10,9 +10,13 @@ import type { Sounding } from './voices/voice';
 export interface LayerRack extends Sounding {
   /** Brings in, moves and takes out layers to match. One that stays is never restarted. */
   setLayers(parts: LayerWithSound[], load: VoiceLoader['load']): void;
+  /** A failed layer is not loaded again by `setLayers` until this is called. */
+  removeFailedLayers(): void;
+  /** Whether any layer is playing or still loading. */
+  hasPlayableLayer(): boolean;
 }
 
-export type OnLayerFailure = (part: LayerWithSound, areAllFailed: boolean) => void;
+export type OnLayerFailure = (part: LayerWithSound) => void;
 
 interface Slot {
   part: LayerWithSound;
@@ -35,20 +39,17 @@ export function createLayerRack(
     slot.strip = null;
   }
 
-  function fail(slot: Slot): void {
+  function markFailed(slot: Slot): void {
     retire(slot);
     slot.hasFailed = true;
-    onLayerFailure(
-      slot.part,
-      [...slots.values()].every((other) => other.hasFailed),
-    );
+    onLayerFailure(slot.part);
   }
 
   async function bringIn(key: string, slot: Slot, load: VoiceLoader['load']): Promise<void> {
     slots.set(key, slot);
     const voice = await load(slot.part);
     if (slots.get(key) !== slot) return;
-    const onFailure = (): void => fail(slot);
+    const onFailure = (): void => markFailed(slot);
     if (voice) slot.strip = createLayerStrip(stage, voice, slot.part.layer, { node, onFailure });
     else onFailure();
   }
@@ -79,6 +80,10 @@ export function createLayerRack(
         }
       }
     },
+    removeFailedLayers() {
+      for (const [key, slot] of slots) if (slot.hasFailed) slots.delete(key);
+    },
+    hasPlayableLayer: () => [...slots.values()].some((slot) => !slot.hasFailed),
     advance() {
       for (const { strip } of slots.values()) strip?.advance();
       if (silentAt.size > 0) disposeSilentBy(stage.graph.currentTime);

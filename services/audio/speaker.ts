@@ -24,9 +24,14 @@ interface SpeakerEvents {
 export interface Speaker {
   events: Emitter<SpeakerEvents>;
   /** The one function that starts sound. It calls `onStart` as the sound begins, if it does. */
-  start(tap: Tap, channel: Channel, parts: LayerWithSound[], onStart?: () => void): Promise<void>;
+  startPlayback(
+    tap: Tap,
+    channel: Channel,
+    parts: LayerWithSound[],
+    onStart?: () => void,
+  ): Promise<void>;
   /** Changes what a channel plays, if it is playing. */
-  update(channel: Channel, parts: LayerWithSound[]): void;
+  updateLayers(channel: Channel, parts: LayerWithSound[]): void;
   /** Stops all sound, and voids every tap so far. */
   stop(reason: PauseReason): void;
   /** Resolves once the output can play every kind of sound. On a phone, streams need the UI. */
@@ -67,6 +72,10 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
     tellIfIdle();
   }
 
+  function stopIfUnplayable(): void {
+    if (engine && !engine.hasPlayableLayer()) stop('unplayable');
+  }
+
   function sayUnreadable({ sound }: LayerWithSound): void {
     say(t('player.unreadable', { name: sound.name }));
   }
@@ -80,9 +89,9 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
       engine = openEngine(output, clock, master.getState().volume, {
         onBeat: () => events.emit('beat'),
         onLost: () => stop('outputLost'),
-        onLayerFailure(part, areAllFailed) {
+        onLayerFailure(part) {
           sayUnreadable(part);
-          if (areAllFailed) stop('unplayable');
+          stopIfUnplayable();
         },
         onClosed() {
           closing = null;
@@ -115,7 +124,7 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
     waitForOutput: async () => output.waitForStreamHost?.(),
     setFade: (countdown) => engine?.setFade(countdown),
 
-    async start(tap, channel, parts, onStart) {
+    async startPlayback(tap, channel, parts, onStart) {
       if (!tap.spend()) return;
       waitingTap = tap;
       const { sounding } = playback.getState();
@@ -133,6 +142,7 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
         ]);
         if (!opened || waitingTap !== tap || !tap.isFresh()) return;
         if (!loaded.some(Boolean)) return sayUnreadable(parts[0]);
+        opened.removeFailedLayers();
         opened.setLayers(parts, async (part) => loaded[parts.indexOf(part)]);
         onStart?.();
         playback.setState({ sounding: channel, starting: null });
@@ -144,10 +154,11 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
       }
     },
 
-    update(channel, parts) {
+    updateLayers(channel, parts) {
       if (playback.getState().sounding !== channel) return;
       engine?.setLayers(parts, voices.load);
       if (parts.length === 0) stop('emptied');
+      else stopIfUnplayable();
     },
   };
 }

@@ -65,7 +65,7 @@ export function createPreview(
   function updateSpeaker(): void {
     if (!session) return;
     setPosition(session.sound.trimStartSec);
-    speaker.update('preview', createLayers(session.sound));
+    speaker.updateLayers('preview', createLayers(session.sound));
   }
 
   async function loadPeaks({ id, name, localPath, durationSec }: UserSound): Promise<void> {
@@ -117,7 +117,7 @@ export function createPreview(
     },
 
     async playPreview(tap) {
-      if (session) await speaker.start(tap, 'preview', createLayers(session.sound));
+      if (session) await speaker.startPlayback(tap, 'preview', createLayers(session.sound));
       // The trim may have changed during the load.
       updateSpeaker();
     },

@@ -38,7 +38,7 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
   }
 
   function followDraft(): void {
-    speaker.update('main', partsThatAre('ready', draft()));
+    speaker.updateLayers('main', partsThatAre('ready', draft()));
   }
   drafts.subscribe(followDraft);
   library.subscribe(followDraft);
@@ -52,7 +52,7 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
     }
     goneWithout = new Set(partsThatAre('downloadable', source).map(({ sound }) => sound.ref.id));
     const adopt = source === draft() ? undefined : () => editor.replace(source);
-    await speaker.start(tap, 'main', parts, adopt);
+    await speaker.startPlayback(tap, 'main', parts, adopt);
   }
 
   async function play(tap: Tap, source: Draft, answered = new Set<string>()): Promise<void> {

@@ -86,6 +86,31 @@ test('a mix plays on without a layer that cannot be read', async () => {
   expect(phone.message().text).toMatch(/^Campfire could not be read/);
 });
 
+describe('after one layer of a playing mix has failed', () => {
+  const mix = aMix('Bank', [aLayer('brook'), aLayer('campfire')]);
+  let phone;
+  beforeEach(async () => {
+    phone = await launchPhone();
+    failWhen(phone, /campfire/);
+    await phone.services.playback.playMix(phone.tap(), mix);
+    await phone.pass(1);
+  });
+
+  test('removing the only audible layer shows paused', () => {
+    phone.services.draft.removeLayer(mix.layers[0].id);
+    expect(phone.stores.playback.getState()).toMatchObject({
+      sounding: null,
+      pauseReason: 'unplayable',
+    });
+  });
+
+  test('a tap on the failed sound loads it again', async () => {
+    phone.audioOutput.beforeDecode = async () => {};
+    await phone.play('campfire');
+    expect(await phone.heard()).toEqual(['campfire']);
+  });
+});
+
 test('it shows paused if the only sound fails after its opening', async () => {
   const phone = await launchPhone();
   failWhen(phone, /bed/);
