@@ -9,7 +9,7 @@ import type { Sounding } from './voices/voice';
 
 export interface LayerRack extends Sounding {
   /** Brings in, moves and takes out layers to match. One that stays is never restarted. */
-  setLayers(parts: LayerWithSound[], load: VoiceLoader['load']): void;
+  setLayers(parts: LayerWithSound[], load: VoiceLoader['loadVoice']): void;
   /** A failed layer is not loaded again by `setLayers` until this is called. */
   removeFailedLayers(): void;
   /** Whether any layer is playing or still loading. */
@@ -45,7 +45,7 @@ export function createLayerRack(
     onLayerFailure(slot.part);
   }
 
-  async function bringIn(key: string, slot: Slot, load: VoiceLoader['load']): Promise<void> {
+  async function bringIn(key: string, slot: Slot, load: VoiceLoader['loadVoice']): Promise<void> {
     slots.set(key, slot);
     const voice = await load(slot.part);
     if (slots.get(key) !== slot) return;

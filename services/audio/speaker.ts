@@ -138,7 +138,7 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
       try {
         const [opened, ...loaded] = await Promise.all([
           readyEngine(tap),
-          ...parts.map(voices.load),
+          ...parts.map(voices.loadVoice),
         ]);
         if (!opened || waitingTap !== tap || !tap.isFresh()) return;
         if (!loaded.some(Boolean)) return sayUnreadable(parts[0]);
@@ -156,7 +156,7 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
 
     updateLayers(channel, parts) {
       if (playback.getState().sounding !== channel) return;
-      engine?.setLayers(parts, voices.load);
+      engine?.setLayers(parts, voices.loadVoice);
       if (parts.length === 0) stop('emptied');
       else stopIfUnplayable();
     },

@@ -22,7 +22,7 @@ export function voiceKey(part: LayerWithSound): string {
 
 export interface VoiceLoader {
   /** Resolves null if the sound cannot be read. Each voice can begin once. */
-  load(part: LayerWithSound): Promise<Voice | null>;
+  loadVoice(part: LayerWithSound): Promise<Voice | null>;
   /** Begins loading for a tap that may follow. Only the latest is kept: this is the whole cache. */
   warm(part: LayerWithSound): void;
 }
@@ -32,8 +32,9 @@ export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoa
   const loadOwnVoice = createOwnVoiceLoader(output, chance);
   let warmed: { key: string; voice: Promise<Voice | null> } | null = null;
 
-  async function load(part: LayerWithSound): Promise<Voice | null> {
-    if (warmed?.key === voiceKey(part)) {
+  async function loadVoice(part: LayerWithSound): Promise<Voice | null> {
+    // A preloaded voice has no position listener.
+    if (warmed?.key === voiceKey(part) && !part.onPosition) {
       const { voice } = warmed;
       warmed = null;
       return voice;
@@ -47,9 +48,9 @@ export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoa
   }
 
   return {
-    load,
+    loadVoice,
     warm(part) {
-      warmed = { key: voiceKey(part), voice: load(part) };
+      warmed = { key: voiceKey(part), voice: loadVoice(part) };
     },
   };
 }

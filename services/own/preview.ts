@@ -46,7 +46,7 @@ export function createPreview(
   core: Core,
   { decoder, draft, myAudio, speaker }: Dependencies,
 ): Preview {
-  const { archive, audioDirectory, clock, say, t } = core;
+  const { archive, audioDirectory, clock, device, say, t } = core;
   const { playback, preview, sheets, userSounds } = core.stores;
   const { open, close, isOpen } = sheets.getState();
   /** Null once the sheet closes. The store keeps its copy for the exit animation. */
@@ -102,6 +102,8 @@ export function createPreview(
   }
 
   watchSheet(sheets, 'preview', { onClose: endSession });
+  // A preview has no lock-screen controls, so nothing could stop it in the background.
+  device.onBackground(pausePreview);
   // Sync can delete the sound while it is open.
   userSounds.subscribe((sounds) => {
     if (session && sounds[session.sound.id]?.deletedAt) close('preview');

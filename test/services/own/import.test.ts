@@ -2,6 +2,7 @@ import {
   addFile,
   closeSheet,
   completeDownload,
+  createUserRef,
   getStoredSound,
   LINK_URL,
   listFileNames,
@@ -153,6 +154,22 @@ describe('Preview & Name', () => {
     }
     await phone.pass(1);
     expect(phone.audioOutput.beforeDecode).toHaveBeenCalledTimes(1);
+  });
+
+  test('advances the playhead after a long press has preloaded the sound', async () => {
+    const sound = await addFile(phone);
+    phone.services.playback.warm(createUserRef(sound));
+    phone.services.own.preview.openSavedSound(sound.id);
+    await phone.services.own.preview.playPreview(phone.tap());
+    await phone.pass(1);
+    expect(phone.stores.preview.getState().positionSec).toBeCloseTo(1, 1);
+  });
+
+  test('pauses in the background, where it has no controls', async () => {
+    await previewFile(phone);
+    await phone.services.own.preview.playPreview(phone.tap());
+    phone.device.background();
+    expect(await phone.heard()).toEqual([]);
   });
 
   test('deletes the file of a discarded import', async () => {
