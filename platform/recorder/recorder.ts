@@ -30,7 +30,9 @@ const OUTPUT_DIRECTORY = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
 /** A recorder that stays prepared or paused restarts when the app returns to the foreground. */
 function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.release();
-  return releaseRecordingSession();
+  // iOS can refuse the category change during a call. That must not discard a finished recording,
+  // and the next playback sets its own category.
+  return releaseRecordingSession().catch(console.warn);
 }
 
 async function stopRecorder(recorder: AudioRecorder): Promise<ExternalFile> {

@@ -20,8 +20,12 @@ export const RecordingPresets = {
 
 export const getRecordingPermissionsAsync = async () => ({ granted: microphone.isPermitted });
 export const requestRecordingPermissionsAsync = () => getRecordingPermissionsAsync();
-export const setAudioModeAsync = async ({ allowsRecording }) =>
-  void Object.assign(microphone, { allowsRecording });
+
+/** On iOS this rethrows the error of `AVAudioSession.setCategory`. */
+export async function setAudioModeAsync({ allowsRecording }) {
+  microphone.allowsRecording = allowsRecording;
+  if (microphone.isBusy) throw new Error('Failed to set the audio session category');
+}
 
 class AudioRecorder {
   state = 'idle';

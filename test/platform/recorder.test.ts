@@ -21,6 +21,8 @@ beforeEach(async () => {
   await audioDirectory.listFiles();
 });
 
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
+
 test('a recording reports its elapsed time and level', async () => {
   const recording = await microphoneRecorder.startRecording();
   expect(recording.getStatus()).toEqual({ elapsedSec: 2.5, levelDb: -24 });
@@ -45,6 +47,13 @@ test('a recording moves from the cache to the audio directory, in the platformâ€
 test('a stopped recorder is released, so the library cannot restart it', async () => {
   await (await microphoneRecorder.startRecording()).stopRecording();
   expect(microphone.recorders.size).toBe(0);
+});
+
+test('a recording is kept if the audio session is busy when it stops', async () => {
+  const recording = await microphoneRecorder.startRecording();
+  microphone.isBusy = true;
+  await (await recording.stopRecording()).storeFile('sound.m4a');
+  expect(await audioDirectory.listFiles()).toEqual(['sound.m4a']);
 });
 
 test('a recorder that fails to start is released', async () => {
