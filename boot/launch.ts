@@ -16,15 +16,21 @@ export interface Launch {
 
 export function beginLaunch(adapters: Adapters): StoreApi<Launch> {
   const launch = createStore<Launch>(() => ({ i18n: createI18n(), app: null, retry: null }));
-  function attempt(): void {
-    createApp(adapters, launch.getState().i18n.t).then(
-      (app) => launch.setState({ app, retry: null }),
-      (error: unknown) => {
-        console.error(error);
-        launch.setState({ retry: attempt });
-      },
-    );
+  let isLaunchStarted = false;
+
+  async function launchApp(): Promise<void> {
+    // A second app on the same adapters would write stale records and cancel new reminders.
+    if (isLaunchStarted) return;
+    isLaunchStarted = true;
+    try {
+      launch.setState({ app: await createApp(adapters, launch.getState().i18n.t), retry: null });
+    } catch (error) {
+      console.error(error);
+      isLaunchStarted = false;
+      launch.setState({ retry: launchApp });
+    }
   }
-  attempt();
+
+  void launchApp();
   return launch;
 }
