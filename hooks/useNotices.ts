@@ -4,17 +4,19 @@ import { useStore } from 'zustand';
 import type { Message } from '@/stores/messages';
 
 import { useApp } from './useApp';
+import { useIsInForeground } from './useIsInForeground';
 
 const READING_MS = 5000;
 const UNDO_MS = 9000;
 
-/** The message to show. Its time runs only while it is on screen. */
+/** The message to show. Its timeout runs only while it is mounted and in the foreground. */
 export function useMessage(): Message | null {
   const { clock, stores } = useApp();
   const { current, dismiss } = useStore(stores.messages);
+  const isInForeground = useIsInForeground();
   useEffect(() => {
-    if (current) return clock.after(current.undo ? UNDO_MS : READING_MS, dismiss);
-  }, [clock, current, dismiss]);
+    if (current && isInForeground) return clock.after(current.undo ? UNDO_MS : READING_MS, dismiss);
+  }, [clock, current, dismiss, isInForeground]);
   return current;
 }
 

@@ -4,37 +4,35 @@ import type { Cancel } from '@/ports/clock';
 import type { Instant, Milliseconds } from '@/types/units';
 
 import { useApp } from './useApp';
+import { useIsInForeground } from './useIsInForeground';
 import { useIsPlaying } from './usePlayer';
 
-function lastTick(now: Instant, step: Milliseconds, origin: Instant): Instant {
+function floorToStep(now: Instant, step: Milliseconds, origin: Instant): Instant {
   return origin + Math.floor((now - origin) / step) * step;
 }
 
 /**
- * The time, in whole steps from `origin`. It redraws its user at each step, but only while sound
- * plays and the app is in view: a paused or hidden app sets no timer.
+ * The time, rounded down to a multiple of `step` from `origin`. It re-renders the caller at each
+ * step, but only during playback in the foreground: otherwise it sets no timer.
  */
 export function useNow(step: Milliseconds, origin: Instant = 0): Instant {
-  const { clock, device } = useApp();
+  const { clock } = useApp();
   const isPlaying = useIsPlaying();
+  const isInForeground = useIsInForeground();
 
-  const subscribe = useCallback(
-    (redraw: () => void) => {
-      let cancel: Cancel | undefined;
-      const rest = (): void => cancel?.();
-      function tick(): void {
-        rest();
+  const subscribeToTicks = useCallback(
+    (onTick: () => void) => {
+      let cancelTimer: Cancel | undefined;
+      function emitTick(): void {
         const now = clock.now();
-        const wait = lastTick(now, step, origin) + step - now;
-        if (isPlaying && device.isInForeground()) cancel = clock.after(wait, tick);
-        redraw();
+        cancelTimer = clock.after(floorToStep(now, step, origin) + step - now, emitTick);
+        onTick();
       }
-      tick();
-      const endings = [rest, device.onForeground(tick), device.onBackground(rest)];
-      return () => endings.forEach((end) => end());
+      if (isPlaying && isInForeground) emitTick();
+      return () => cancelTimer?.();
     },
-    [clock, device, isPlaying, origin, step],
+    [clock, isInForeground, isPlaying, origin, step],
   );
 
-  return useSyncExternalStore(subscribe, () => lastTick(clock.now(), step, origin));
+  return useSyncExternalStore(subscribeToTicks, () => floorToStep(clock.now(), step, origin));
 }
