@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from '@/components/ui/Chip';
+import { ARROW_NAVIGATION_PROPS, focusHeading } from '@/components/ui/focusNavigation';
 import { type IconName, space, usePalette } from '@/theme';
 import type { Kind } from '@/types/sound';
 
@@ -41,6 +42,11 @@ export function KindRail({ kinds, current, onChoose }: Props): ReactElement {
     if (left) rail.current?.scrollTo({ x: Math.max(0, left - LEAD_IN), animated });
   }, [animated, current]);
 
+  function selectKind(kind: Kind): void {
+    onChoose(kind);
+    focusHeading(t(`kinds.${kind}.name`));
+  }
+
   return (
     <ScrollView
       ref={rail}
@@ -50,7 +56,13 @@ export function KindRail({ kinds, current, onChoose }: Props): ReactElement {
       style={styles.rail}
     >
       {/* A browser reports no layout for a chip that only moved, so other kinds get new chips. */}
-      <View key={kinds.join()} role="tablist" aria-label={t('library.kinds')} style={styles.chips}>
+      <View
+        key={kinds.join()}
+        {...ARROW_NAVIGATION_PROPS}
+        role="tablist"
+        aria-label={t('library.kinds')}
+        style={styles.chips}
+      >
         {kinds.map((kind) => (
           <Chip
             key={kind}
@@ -59,7 +71,7 @@ export function KindRail({ kinds, current, onChoose }: Props): ReactElement {
             icon={KIND_ICONS[kind]}
             tint={palette.kinds[kind]}
             selected={kind === current}
-            onPress={() => onChoose(kind)}
+            onPress={() => selectKind(kind)}
             onLayout={({ nativeEvent }) => lefts.current.set(kind, nativeEvent.layout.x)}
           />
         ))}

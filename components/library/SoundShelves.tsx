@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { FlatList, Keyboard, type ListRenderItem, useWindowDimensions, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import { useSoundAddedEvent } from '@/hooks/usePreview';
 import type { KindSection } from '@/services/library/sections';
 import { size, space } from '@/theme';
@@ -42,6 +43,7 @@ export function SoundShelves({ sections, footer }: Props): ReactElement {
       <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
       <FlatList
         ref={list}
+        {...ARROW_NAVIGATION_PROPS}
         data={rows}
         renderItem={drawRow}
         getItemLayout={(_, index) => ({

@@ -6,6 +6,7 @@ import { GridLine } from '@/components/library/GridLine';
 import { type GridRow, planGrid } from '@/components/library/gridPlan';
 import { KindRail } from '@/components/library/KindRail';
 import { useSectionScroll } from '@/components/library/useSectionScroll';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import type { KindSection } from '@/services/library/sections';
 import { size, space } from '@/theme';
 
@@ -35,6 +36,7 @@ export const PickerGrid = memo(function PickerGrid({ sections }: Props): ReactEl
       <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
       <BottomSheetFlatList
         ref={listRef}
+        {...ARROW_NAVIGATION_PROPS}
         data={rows}
         renderItem={renderRow}
         getItemLayout={(_, index) => ({ ...rows[index], index })}

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import { PillButton } from '@/components/ui/PillButton';
 import { useReminders } from '@/hooks/useReminders';
 import { space } from '@/theme';
@@ -18,6 +19,7 @@ export function ReminderList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <FlatList
+      {...ARROW_NAVIGATION_PROPS}
       data={reminders}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReminderCard reminder={item} />}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -74,6 +75,7 @@ export function TargetPickerSheet({ selected, onSelect }: Props): ReactElement {
         style={styles.search}
       />
       <BottomSheetSectionList
+        {...ARROW_NAVIGATION_PROPS}
         sections={sections}
         keyExtractor={({ target }) => target.id}
         renderItem={renderOption}

@@ -7,6 +7,7 @@ import { BottomClearanceContext } from '@/components/ui/bottomClearance';
 import { useTopSheet } from '@/hooks/useSheets';
 import { space } from '@/theme';
 
+import { KeyboardSupport } from './KeyboardSupport';
 import { Notices } from './Notices';
 
 interface Props {
@@ -22,11 +23,13 @@ export function Dock({ lift = 0, bar, children }: Props): ReactElement {
   const bottom = useSafeAreaInsets().bottom + lift;
   const [height, setHeight] = useState(0);
   const topSheet = useTopSheet();
-  const isInFront = useIsFocused() && !topSheet;
+  const isRouteFocused = useIsFocused();
+  const isInFront = isRouteFocused && !topSheet;
 
   return (
     <BottomClearanceContext value={lift > 0 ? height : bottom + height}>
       {children}
+      {isRouteFocused && <KeyboardSupport coveredHeight={isInFront ? height : 0} />}
       <View
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.dock, { bottom }]}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { clamp } from '@/rules/numbers';
@@ -30,7 +31,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const room = useWindowDimensions().width / SNUG_WIDTH;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...ARROW_NAVIGATION_PROPS}
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
         const isSelected = state.routes[state.index].name === name;
         const tone = isSelected ? 'accent' : 'quiet';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import { Tappable } from '@/components/ui/Tappable';
 import type { TimerForm } from '@/hooks/useTimerForm';
 import { PRESET_MINUTES } from '@/rules/sleepTimer';
@@ -15,7 +16,12 @@ export function DurationChoices({ form }: { form: TimerForm }): ReactElement {
   const isCustom = form.typedMinutes !== null;
 
   return (
-    <View role="radiogroup" aria-label={t('timer.modes.duration')} style={styles.grid}>
+    <View
+      {...ARROW_NAVIGATION_PROPS}
+      role="radiogroup"
+      aria-label={t('timer.modes.duration')}
+      style={styles.grid}
+    >
       {PRESET_MINUTES.map((minutes) => (
         <Choice
           key={minutes}

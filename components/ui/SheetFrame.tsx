@@ -7,12 +7,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationMs, radius, size, space, themedStyles } from '@/theme';
 
+import { getInertProps } from './focusNavigation';
 import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetSlot } from './SheetSlot';
 import { useDialog } from './useDialog';
@@ -46,7 +47,6 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
   const finishClosing = useEffectEvent(onClosed);
   useEffect(() => {
     if (isOpen) return;
-    Keyboard.dismiss();
     panel.current?.forceClose({ duration: durationMs.exit });
     // The library reports nothing for a sheet that is closed before its first layout.
     const timer = setTimeout(() => finishClosing(), durationMs.exit);
@@ -64,7 +64,10 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
       style={[StyleSheet.absoluteFill, styles.dialog, !isOpen && styles.leaving]}
     >
       <SheetBackdrop index={index} onDismiss={dismiss} />
-      <View style={[styles.lane, isOpen && styles.seeThrough, !isFull && styles.phoneWide]}>
+      <View
+        {...getInertProps(!isOpen)}
+        style={[styles.lane, isOpen && styles.seeThrough, !isFull && styles.phoneWide]}
+      >
         <SlidingPanel
           ref={panel}
           snapPoints={snapPoints}

@@ -1,18 +1,28 @@
+import type { KeyboardEvent } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import type { TappableProps } from './Tappable';
 
-type HoldProps = TappableProps & { onContextMenu: (event: GestureResponderEvent) => void };
+interface HoldProps extends TappableProps {
+  onContextMenu: (event: GestureResponderEvent) => void;
+  onKeyDown: (event: KeyboardEvent) => void;
+}
 
-/** Props for a long press and its equals: a screen reader's action, a right click and the Menu key. */
-export function onHold(label: string, act: () => void): HoldProps {
+/** Props for a long press, and for a screen reader's action, a context menu and Shift+Enter. */
+export function onHold(label: string, onLongPress: () => void): HoldProps {
   return {
-    onLongPress: act,
+    onLongPress,
     accessibilityActions: [{ name: 'longpress', label }],
-    onAccessibilityAction: act,
+    onAccessibilityAction: onLongPress,
     onContextMenu(event) {
       event.preventDefault();
-      act();
+      onLongPress();
+    },
+    // Many keyboards have no Menu key.
+    onKeyDown(event) {
+      if (event.key !== 'Enter' || !event.shiftKey) return;
+      event.preventDefault();
+      onLongPress();
     },
   };
 }

@@ -1,59 +1,60 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
+import { focusStaticElement, focusWithoutScrolling, getTabStops } from './domFocus';
 import { useSheetSlot } from './SheetSlot';
 
-/** A sheet is off the page while it slides, and a plain `focus()` would scroll after it. */
-function focusInPlace(element: Element | null | undefined): void {
-  if (element instanceof HTMLElement) element.focus({ preventScroll: true });
+/** Creates an invisible tab stop that forwards the focus to the stop at `index` in `dialog`. */
+function createFocusSentinel(dialog: HTMLElement, index: number): HTMLElement {
+  const sentinel = Object.assign(document.createElement('span'), { tabIndex: 0 });
+  sentinel.addEventListener('focus', () => (getTabStops(dialog).at(index) ?? dialog).focus());
+  return sentinel;
 }
 
-/** Adds an unseen stop at each end of a dialog, which sends Tab round to the other end. */
-function fenceIn(dialog: HTMLElement): () => void {
-  const posts = [-1, 0].map((farEnd) => {
-    const post = Object.assign(document.createElement('span'), { tabIndex: 0 });
-    post.addEventListener('focus', () => {
-      const candidates = dialog.querySelectorAll<HTMLElement>(
-        'a, button, input, textarea, [tabindex]',
-      );
-      const stops = [...candidates].filter((stop) => stop.tabIndex >= 0 && stop.offsetParent);
-      (stops.at(farEnd) ?? dialog).focus();
-    });
-    return post;
-  });
-  dialog.before(posts[0]);
-  dialog.after(posts[1]);
-  return () => posts.forEach((post) => post.remove());
+/** Makes Tab and Shift+Tab cycle within `dialog`. Returns a function that removes the trap. */
+function trapFocus(dialog: HTMLElement): () => void {
+  const beforeDialog = createFocusSentinel(dialog, -1);
+  const afterDialog = createFocusSentinel(dialog, 0);
+  // Tab from the browser's toolbar enters at the start of the document.
+  const documentStart = createFocusSentinel(dialog, 0);
+  dialog.before(beforeDialog);
+  dialog.after(afterDialog);
+  document.body.prepend(documentStart);
+  return () => [beforeDialog, afterDialog, documentStart].forEach((sentinel) => sentinel.remove());
 }
 
 /** An active dialog takes the focus, keeps Tab inside and closes on Escape. Closing returns it. */
 export function useDialog(isActive: boolean, onDismiss: () => void): RefObject<HTMLElement | null> {
-  const dialog = useRef<HTMLElement>(null);
+  const dialogRef = useRef<HTMLElement>(null);
   const { isOpen } = useSheetSlot();
-  const dismiss = useEffectEvent(onDismiss);
+  const dismissDialog = useEffectEvent(onDismiss);
 
   useEffect(() => {
-    if (!isOpen) return;
+    const dialog = dialogRef.current;
+    if (!isOpen || !dialog) return;
     const opener = document.activeElement;
-    return () => focusInPlace(opener);
+    return () => {
+      // A sheet that closes together with this one must not return the focus here.
+      dialog.removeAttribute('tabindex');
+      focusWithoutScrolling(opener);
+    };
   }, [isOpen]);
 
   useEffect(() => {
-    const element = dialog.current;
-    if (!isActive || !element) return;
-    element.tabIndex = -1;
-    if (!element.contains(document.activeElement)) focusInPlace(element);
+    const dialog = dialogRef.current;
+    if (!isActive || !dialog) return;
+    if (!dialog.contains(document.activeElement)) focusStaticElement(dialog);
 
     const closeOnEscape = (event: KeyboardEvent): void => {
-      if (event.key === 'Escape' && !event.repeat && !event.isComposing) dismiss();
+      if (event.key === 'Escape' && !event.repeat && !event.isComposing) dismissDialog();
     };
     // Captured, since a text input keeps its keys from bubbling.
     document.addEventListener('keydown', closeOnEscape, true);
-    const removeFence = fenceIn(element);
+    const removeTrap = trapFocus(dialog);
     return () => {
       document.removeEventListener('keydown', closeOnEscape, true);
-      removeFence();
+      removeTrap();
     };
   }, [isActive]);
 
-  return dialog;
+  return dialogRef;
 }

@@ -31,7 +31,9 @@ export function useRadioGroup<Value>(
     ...onKeys({
       ' ': () => moveSelection(value, 0),
       ArrowLeft: () => moveSelection(value, -1),
+      ArrowUp: () => moveSelection(value, -1),
       ArrowRight: () => moveSelection(value, 1),
+      ArrowDown: () => moveSelection(value, 1),
     }),
   });
 }
