@@ -32,7 +32,8 @@ export function useMixCard(mix: Mix): MixCardState {
   const library = useStore(stores.library);
   const isSource = useStore(stores.drafts, ({ current }) => current.mixId === mix.id);
   const isMixPlaying = useStore(stores.playback, (state) => isSource && isPlaying(state));
-  const [isPending, setIsPending] = useState(false);
+  // An ID, because the list may recycle the card for another mix during the load.
+  const [loadingMixId, setLoadingMixId] = useState<string | null>(null);
   const sounds = mix.layers.map(({ soundRef }) => describeLayerSound(soundRef, library, t));
 
   function getWarning(): string | null {
@@ -48,12 +49,12 @@ export function useMixCard(mix: Mix): MixCardState {
     isMixPlaying,
     sceneKind: describeSource(mix, library, t).lead?.kind ?? null,
     warning: getWarning(),
-    isLoading: useSlowWait(isPending),
+    isLoading: useSlowWait(loadingMixId === mix.id),
     async playMix(tap) {
       if (isMixPlaying) return open({ name: 'nowPlaying' });
-      setIsPending(true);
+      setLoadingMixId(mix.id);
       await services.playback.playMix(tap, mix);
-      setIsPending(false);
+      setLoadingMixId(null);
     },
   };
 }

@@ -11,6 +11,7 @@ import { useMixCommands } from '@/hooks/useMixCommands';
 import { useMixes } from '@/hooks/useMixes';
 import { size, space } from '@/theme';
 
+import { RecycledCell } from './RecycledCell';
 import { SwipeableMix } from './SwipeableMix';
 
 const CARD_GAP = 14;
@@ -47,6 +48,7 @@ export function MixList({ query }: { query: string }): ReactElement {
       data={mixes}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={RecycledCell}
       renderItem={({ item }) => (
         <View
           onTouchStart={() => closeOtherRows(item.id)}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
@@ -34,15 +34,21 @@ interface Props {
 export const SwipeableMix = memo(function SwipeableMix(props: Props): ReactElement {
   const { mix, isLastSwiped, onSwipeStart, onScrollEnabledChange } = props;
   const rowRef = useRef<SwipeRow<unknown>>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const [openMixId, setOpenMixId] = useState<string | null>(null);
+  const isOpen = openMixId === mix.id;
   const closeRow = (): void => rowRef.current?.closeRow();
 
   useEffect(() => {
     if (isOpen && !isLastSwiped) rowRef.current?.closeRow();
   }, [isLastSwiped, isOpen]);
 
+  // The list may recycle an open row for another mix.
+  useLayoutEffect(() => {
+    if (openMixId !== null && !isOpen) rowRef.current?.closeRowWithoutAnimation();
+  }, [isOpen, openMixId]);
+
   function startSwipe(): void {
-    setIsOpen(true);
+    setOpenMixId(mix.id);
     onSwipeStart(mix.id);
   }
 
@@ -61,7 +67,7 @@ export const SwipeableMix = memo(function SwipeableMix(props: Props): ReactEleme
       setScrollEnabled={onScrollEnabledChange}
       swipeGestureBegan={startSwipe}
       onRowOpen={startSwipe}
-      onRowDidClose={() => setIsOpen(false)}
+      onRowDidClose={() => setOpenMixId(null)}
       style={styles.row}
     >
       <SwipeActions mix={mix} isVisible={isOpen} onAction={closeRow} />
