@@ -8,8 +8,9 @@ import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import type { PressHandler } from './Tappable';
 
-/** The header does not scroll away, so large text may not make it take the screen. */
+/** The header does not scroll, so these limits bound its height. */
 const TITLE_SCALE_LIMIT = 1.4;
+const MAX_TITLE_LINES = 2;
 /** With less of the window's width than this for each character, the title is set smaller. */
 const POINTS_PER_CHARACTER = 27;
 
@@ -42,7 +43,12 @@ export function ScreenHeader({
     <View style={styles.header}>
       {onBack && <RoundButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant={variant} maxFontSizeMultiplier={TITLE_SCALE_LIMIT}>
+        <AppText
+          role="heading"
+          variant={variant}
+          numberOfLines={MAX_TITLE_LINES}
+          maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
+        >
           {title}
         </AppText>
         {subtitle ? (

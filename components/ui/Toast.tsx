@@ -46,6 +46,6 @@ const useStyles = themedStyles((palette) => ({
     padding: space.x1,
     borderRadius: radius.small,
   },
-  message: { flexGrow: 1, flexBasis: '60%', padding: space.x3 },
+  message: { flexGrow: 1, flexBasis: '60%', maxWidth: '100%', padding: space.x3 },
   action: { justifyContent: 'center', paddingHorizontal: space.x3, borderRadius: radius.small },
 }));
