@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/theme';
@@ -11,6 +11,8 @@ import { useSheetSlot } from './SheetSlot';
 
 /** Where a fitted sheet heads for during the frame before its content is measured. */
 const UNMEASURED_HEIGHT = '40%';
+/** Exceeds `SheetFrame`'s top inset: the library ignores a snap point change to position 0. */
+const FITTED_TOP_MARGIN = space.x6 + 1;
 
 interface Props {
   /** The heading, and the dialog's name for screen readers. */
@@ -39,13 +41,15 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { notices, onRequestClose } = useSheetSlot();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.x4);
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - FITTED_TOP_MARGIN;
+  const paddingBottom = Math.max(insets.bottom, space.x4);
   // The library's own sizing counts the scrolling part alone, without a header or footer beside it.
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const fitted = bodyHeight
-    ? Math.ceil(headerHeight + bodyHeight + footerHeight)
+    ? Math.min(Math.ceil(headerHeight + bodyHeight + footerHeight), maxHeight)
     : UNMEASURED_HEIGHT;
 
   if (variant === 'full') {
