@@ -42,7 +42,7 @@ export const fanRecipes: Recipe[] = [
   },
   {
     id: 'desk-fan',
-    bed: createFanBed(41.7, {
+    bed: createFanBed(33.5, {
       rotor: { rpm: 2350, bladeCount: 3, diameterM: 0.23 },
       airflow: { kneeHz: 450, riseDb: 8, fallDb: 8 },
       shaftOrdersDb: -7,
@@ -55,7 +55,7 @@ export const fanRecipes: Recipe[] = [
   },
   {
     id: 'window-unit',
-    bed: createFanBed(36.7, {
+    bed: createFanBed(32.5, {
       rotor: { rpm: 1080, bladeCount: 31, diameterM: 0.18 },
       airflow: { kneeHz: 180, riseDb: 7, fallDb: 9 },
       shaftOrdersDb: -10,

@@ -18,7 +18,7 @@ const CHARCOAL_MODES = { rangeHz: [2500, 10_000], decayCycles: 40 } as const;
 
 export const fireRecipes: Recipe[] = [
   createFireRecipe('campfire', {
-    loopSec: 42.2,
+    loopSec: 31.2,
     flame: { diameterM: 0.5, roar: { kneeHz: 125, riseDb: 8, fallDb: 14 }, lapDb: 4 },
     snaps: {
       ...SNAPS,
@@ -37,7 +37,7 @@ export const fireRecipes: Recipe[] = [
     gap: { minSec: 0.5, maxSec: 7 },
   }),
   createFireRecipe('fireplace', {
-    loopSec: 40.2,
+    loopSec: 33.2,
     flame: { diameterM: 0.4, roar: { kneeHz: 80, riseDb: 8, fallDb: 14 }, lapDb: 2.2 },
     snaps: {
       ...SNAPS,
@@ -57,7 +57,7 @@ export const fireRecipes: Recipe[] = [
     gap: { minSec: 1, maxSec: 9 },
   }),
   createFireRecipe('wood-stove', {
-    loopSec: 38.2,
+    loopSec: 34.2,
     flame: { diameterM: 0.25, roar: { kneeHz: 110, riseDb: 8, fallDb: 14 }, lapDb: 2.6 },
     snaps: {
       ...SNAPS,
@@ -112,7 +112,7 @@ export const fireRecipes: Recipe[] = [
     gap: { minSec: 2, maxSec: 12 },
   }),
   createFireRecipe('bonfire', {
-    loopSec: 36.2,
+    loopSec: 32.2,
     flame: { diameterM: 2, roar: { kneeHz: 120, riseDb: 4, fallDb: 9 }, lapDb: 2.5 },
     snaps: {
       ...SNAPS,

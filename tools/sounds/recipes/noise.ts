@@ -27,8 +27,8 @@ function noise(id: string, loopSec: Seconds, spectrum: Spectrum): Recipe {
 }
 
 export const noiseRecipes: Recipe[] = [
-  noise('white-noise', 37, falling(0)),
-  noise('pink-noise', 41, falling(1)),
-  noise('brown-noise', 47, falling(2)),
-  noise('green-noise', 43, hump(500, 7)),
+  noise('white-noise', 32, falling(0)),
+  noise('pink-noise', 33, falling(1)),
+  noise('brown-noise', 31, falling(2)),
+  noise('green-noise', 34, hump(500, 7)),
 ];

@@ -9,7 +9,7 @@ const MEADOW: Space = { ...OPEN_GROUND, wetDb: -10 };
 
 export const crickets: Recipe = {
   id: 'crickets',
-  bed: createHabitatBed(35.9, {
+  bed: createHabitatBed(32.9, {
     space: MEADOW,
     noiseFloorDb: -9,
     populations: [

@@ -11,7 +11,7 @@ const BEAT = { periodSec: 1.25, jitterSec: 0.025 };
 
 export const katydids: Recipe = {
   id: 'katydids',
-  bed: createHabitatBed(38.9, {
+  bed: createHabitatBed(34.9, {
     space: CANOPY,
     noiseFloorDb: -9,
     populations: [

@@ -18,12 +18,12 @@ function createSurgeTakes(
 }
 
 export const rainRecipes: Recipe[] = [
-  { id: 'drizzle', peakCeilingDb: -6, bed: createRainBed(42.1, DRIZZLE) },
-  { id: 'steady-rain', peakCeilingDb: -6, bed: createRainBed(44.6, STREET_RAIN) },
+  { id: 'drizzle', peakCeilingDb: -6, bed: createRainBed(32.1, DRIZZLE) },
+  { id: 'steady-rain', peakCeilingDb: -6, bed: createRainBed(32.6, STREET_RAIN) },
   {
     id: 'rain-on-tin',
     peakCeilingDb: -6,
-    bed: createRainBed(45.1, TIN_ROOF_RAIN),
+    bed: createRainBed(34.6, TIN_ROOF_RAIN),
     takes: {
       ...createSurgeTakes(TIN_ROOF_DRIPS, [1.2, 1.6, 2, 2.4, 2.8]),
       gap: { minSec: 1, maxSec: 9 },
@@ -40,7 +40,7 @@ export const rainRecipes: Recipe[] = [
       overBedDb: -2,
     },
   },
-  { id: 'rain-on-glass', peakCeilingDb: -6, bed: createRainBed(38.6, WINDOW_RAIN) },
+  { id: 'rain-on-glass', peakCeilingDb: -6, bed: createRainBed(33.6, WINDOW_RAIN) },
   {
     id: 'rain-on-leaves',
     peakCeilingDb: -6,
@@ -51,6 +51,6 @@ export const rainRecipes: Recipe[] = [
       overBedDb: -5,
     },
   },
-  { id: 'rain-on-canvas', peakCeilingDb: -6, bed: createRainBed(39.1, TENT_RAIN) },
+  { id: 'rain-on-canvas', peakCeilingDb: -6, bed: createRainBed(34.1, TENT_RAIN) },
   GUTTER_DRIPS,
 ];

@@ -70,7 +70,7 @@ const OPEN_BANKS: Space = { ...NEARBY_ROCKS, wetDb: -13 };
 export const brook: Recipe = {
   id: 'brook',
   bed: {
-    seconds: 38.3,
+    seconds: 33.3,
     render: (random, seconds) =>
       inSpace(random, renderSteadyFlow(random, seconds, RIFFLE), OPEN_BANKS),
   },

@@ -57,7 +57,7 @@ const STONE_BASIN: Space = {
 export const fountain: Recipe = {
   id: 'fountain',
   bed: {
-    seconds: 36.3,
+    seconds: 32.8,
     render: (random, seconds) =>
       inSpace(random, renderSteadyFlow(random, seconds, FALLING_JET), STONE_BASIN),
   },

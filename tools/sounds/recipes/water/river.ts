@@ -51,7 +51,7 @@ const EDDIES: WaveSet = { variants: [BANK_EDDY], height: [0.7, 1.3], peelSec: [0
 export const river: Recipe = {
   id: 'river',
   bed: {
-    seconds: 37.8,
+    seconds: 31.8,
     render: (random, seconds) =>
       inSpace(random, renderSteadyFlow(random, seconds, CURRENT), OPEN_GROUND),
   },
