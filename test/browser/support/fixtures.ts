@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { seedStorage } from '@/tools/seedStorage';
@@ -52,7 +51,12 @@ export const button = (within, name) => within.getByRole('button', { name, exact
 export const sheet = (page, name) => page.getByRole('dialog', { name });
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
+// @axe-core/playwright would load axe twice and open a second page for every scan.
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const hasAxe = await page.evaluate(() => 'axe' in window);
+  if (!hasAxe) await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
 }
