@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { stampSchema } from './stamp';
+import { NEVER_EDITED, stampSchema } from './stamp';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type Theme = (typeof THEMES)[number];
@@ -17,3 +17,12 @@ export const settingsSchema = z.object({
   analyticsEnabled: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  themeUpdatedAt: NEVER_EDITED,
+  accent: 'indigo',
+  accentUpdatedAt: NEVER_EDITED,
+  syncEnabled: false,
+  analyticsEnabled: true,
+};

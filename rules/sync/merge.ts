@@ -1,12 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import stringifyStable from 'fast-json-stable-stringify';
 
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import type { Snapshot } from '@/types/snapshot';
 import { NEVER_EDITED, type Stamp } from '@/types/stamp';
 
 export const EMPTY_SNAPSHOT: Snapshot = {
-  theme: { value: 'system', updatedAt: NEVER_EDITED },
-  accent: { value: 'indigo', updatedAt: NEVER_EDITED },
+  theme: { value: DEFAULT_SETTINGS.theme, updatedAt: NEVER_EDITED },
+  accent: { value: DEFAULT_SETTINGS.accent, updatedAt: NEVER_EDITED },
   favorites: {},
   mixes: {},
   links: {},
