@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { soundKey } from '@/rules/soundKey';
+import { findLayerBySound } from '@/rules/layers';
 import type { LibrarySound } from '@/stores/library';
 
 import { useApp } from './useApp';
@@ -8,10 +8,9 @@ import { useApp } from './useApp';
 /** Whether the draft has a layer of `sound`, and the function that adds or removes that layer. */
 export function useLayerToggle(sound: LibrarySound): { isInMix: boolean; toggleLayer(): void } {
   const { device, services, stores } = useApp();
-  const key = soundKey(sound.ref);
   const layerId = useStore(
     stores.drafts,
-    ({ current }) => current.layers.find(({ soundRef }) => soundKey(soundRef) === key)?.id,
+    ({ current }) => findLayerBySound(current.layers, sound.ref)?.id,
   );
 
   return {

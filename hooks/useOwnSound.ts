@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { hasUnsavedWork } from '@/rules/drafts';
-import { usesSound } from '@/rules/layers';
+import { hasSound } from '@/rules/layers';
 import { allLive, live } from '@/rules/stamps';
 import { createOwnSound, type OwnSound, withSounds } from '@/stores/library';
 import type { DownloadProgress } from '@/stores/ownAudio';
@@ -44,10 +44,10 @@ export function useOwnSound(initialSound: OwnSound): OwnSoundControl {
 export function useDependentMixes(ref: SoundRef): Pick<Draft, 'name' | 'layers'>[] {
   const { drafts, mixes } = useApp().stores;
   const [dependents] = useState(() => {
-    const savedMixes = allLive(mixes.getState()).filter(({ layers }) => usesSound(layers, ref));
+    const savedMixes = allLive(mixes.getState()).filter(({ layers }) => hasSound(layers, ref));
     const { current, displaced } = drafts.getState();
     const unsavedDrafts = (displaced ? [current, displaced] : [current])
-      .filter((draft) => hasUnsavedWork(draft) && usesSound(draft.layers, ref))
+      .filter((draft) => hasUnsavedWork(draft) && hasSound(draft.layers, ref))
       .filter(({ mixId }) => !savedMixes.some(({ id }) => id === mixId));
     return [...savedMixes, ...unsavedDrafts];
   });

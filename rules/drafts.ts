@@ -2,7 +2,7 @@ import type { Draft } from '@/types/draft';
 import type { Mix, MixLayer } from '@/types/mix';
 import type { SoundRef } from '@/types/sound';
 
-import { usesSound } from './layers';
+import { hasSound } from './layers';
 
 export const EMPTY_DRAFT: Draft = { mixId: null, name: null, layers: [], isEdited: false };
 
@@ -15,7 +15,7 @@ export function draftOfMix({ id, name, layers }: Mix): Draft {
 }
 
 export function isSoloOf(draft: Draft, ref: SoundRef): boolean {
-  return draft.name === null && draft.layers.length === 1 && usesSound(draft.layers, ref);
+  return draft.name === null && draft.layers.length === 1 && hasSound(draft.layers, ref);
 }
 
 export function hasUnsavedWork(draft: Draft): boolean {

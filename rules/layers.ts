@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { FULL_VOLUME, type LayerChange, MAX_SPACING_SEC, type MixLayer } from '@/types/mix';
 import type { SoundRef } from '@/types/sound';
 import type { Seconds } from '@/types/units';
@@ -40,8 +42,12 @@ export function createAddedLayer(
   };
 }
 
-export function usesSound(layers: MixLayer[], ref: SoundRef): boolean {
-  return layers.some((layer) => soundKey(layer.soundRef) === soundKey(ref));
+export function findLayerBySound(layers: MixLayer[], ref: SoundRef): MixLayer | undefined {
+  return layers.find((layer) => soundKey(layer.soundRef) === soundKey(ref));
+}
+
+export function hasSound(layers: MixLayer[], ref: SoundRef): boolean {
+  return findLayerBySound(layers, ref) !== undefined;
 }
 
 export function wholeVolume(volume: number): number {
@@ -70,15 +76,11 @@ export function changeLayer(layer: MixLayer, change: LayerChange): MixLayer {
   };
 }
 
-const LAYER_SETTINGS = ['volume', 'x', 'y', 'mode', 'spacingMinSec', 'spacingMaxSec'] as const;
+function omitId({ id: _id, ...layer }: MixLayer): Omit<MixLayer, 'id'> {
+  return layer;
+}
 
 /** Whether both lists have the same sounds with the same settings, in order. Ids are ignored. */
 export function hasSameLayers(layers: MixLayer[], otherLayers: MixLayer[]): boolean {
-  const isEqual = (layer: MixLayer, other: MixLayer): boolean =>
-    soundKey(layer.soundRef) === soundKey(other.soundRef) &&
-    LAYER_SETTINGS.every((setting) => layer[setting] === other[setting]);
-  return (
-    layers.length === otherLayers.length &&
-    layers.every((layer, index) => isEqual(layer, otherLayers[index]))
-  );
+  return isEqual(layers.map(omitId), otherLayers.map(omitId));
 }

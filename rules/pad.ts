@@ -1,6 +1,6 @@
 import { MAX_LAYERS, type Position } from '@/types/mix';
 
-import { clamp } from './numbers';
+import { clamp, roundToDecimals } from './numbers';
 import { clampToCircle } from './placement';
 
 /** The diameter of a layer's icon, where the radius of the unit circle is 1. */
@@ -21,8 +21,7 @@ export type PadZone = 'center' | 'interior' | 'rim';
 
 function roundCoordinate(value: number): number {
   'worklet';
-  // Adding 0 turns -0 into 0, which is what JSON would store.
-  return Math.round(100 * value) / 100 + 0;
+  return roundToDecimals(value, 2);
 }
 
 /** A position whose icon overlaps none of the icons at `occupied`. */

@@ -1,7 +1,7 @@
 import type { Seconds } from '@/types/units';
 import type { Trim } from '@/types/userSound';
 
-import { clamp } from '../numbers';
+import { clamp, roundToDecimals } from '../numbers';
 import { isStreamed } from './limits';
 
 const MIN_DECODED_TRIM_SEC: Seconds = 0.5;
@@ -47,5 +47,5 @@ export function moveTrimEdge(
 
 /** Rounds to the displayed 0.1 s, so that "0:30.0" always qualifies for Spaced mode. */
 export function getTrimmedDuration({ trimStartSec, trimEndSec }: Trim): Seconds {
-  return Math.round((trimEndSec - trimStartSec) * 10) / 10;
+  return roundToDecimals(trimEndSec - trimStartSec, 1);
 }

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@/rules/numbers';
 import { allLive, live } from '@/rules/stamps';
 import type { Favorite } from '@/types/favorite';
 import type { Mix, MixLayer } from '@/types/mix';
@@ -10,7 +11,7 @@ import { isResolvable, isSyncEligible } from './eligibility';
 import { mapRecords } from './records';
 
 /** A step of 0.001 is inaudible, and full precision would double an encoded layer's size. */
-const COORDINATE_STEPS = 1000;
+const COORDINATE_DECIMALS = 3;
 
 /** The device's records that sync reads. */
 export interface LocalState {
@@ -29,13 +30,12 @@ function createTombstone(stamp: Stamp): Tombstone {
   return { updatedAt: stamp, deletedAt: stamp };
 }
 
-function roundCoordinate(value: number): number {
-  // `|| 0` normalizes -0, which JSON does not preserve.
-  return Math.round(value * COORDINATE_STEPS) / COORDINATE_STEPS || 0;
-}
-
 function exportLayer({ id: _id, x, y, ...layer }: MixLayer): SyncedLayer {
-  return { ...layer, x: roundCoordinate(x), y: roundCoordinate(y) };
+  return {
+    ...layer,
+    x: roundToDecimals(x, COORDINATE_DECIMALS),
+    y: roundToDecimals(y, COORDINATE_DECIMALS),
+  };
 }
 
 function exportMix(

@@ -1,6 +1,5 @@
 import { hasUnsavedWork } from '@/rules/drafts';
-import { changeLayer, createAddedLayer, hasSameLayers, usesSound } from '@/rules/layers';
-import { soundKey } from '@/rules/soundKey';
+import { changeLayer, createAddedLayer, hasSameLayers, hasSound } from '@/rules/layers';
 import { live } from '@/rules/stamps';
 import type { Core } from '@/services/core';
 import type { LibrarySound } from '@/stores/library';
@@ -9,6 +8,7 @@ import type { Draft } from '@/types/draft';
 import { type LayerChange, MAX_LAYERS, type MixLayer } from '@/types/mix';
 import type { SoundRef } from '@/types/sound';
 
+import { describeLayerSound } from './describeLayer';
 import { followSavedMixes } from './followSavedMixes';
 
 /** Edits the draft. Playback follows it if it is playing, and nothing here starts sound. */
@@ -28,7 +28,7 @@ export function createDraftEditor({ chance, stores, say, t }: Core): DraftEditor
   const { drafts, library, messages, mixes, sheets } = stores;
   const getLayers = (): MixLayer[] => drafts.getState().current.layers;
   const getSoundName = (ref: SoundRef): string =>
-    library.getState().get(soundKey(ref))?.name ?? t('draft.unknownSound');
+    describeLayerSound(ref, library.getState(), t).name;
   /** Its Undo applies to the current draft only, so `replace` dismisses it. */
   let removalMessage: Message | null = null;
 
@@ -45,7 +45,7 @@ export function createDraftEditor({ chance, stores, say, t }: Core): DraftEditor
   /** Returns false, with a message, if the draft is full or already has the layer's sound. */
   function insertLayer(layer: MixLayer, index: number): boolean {
     const layers = getLayers();
-    if (usesSound(layers, layer.soundRef)) {
+    if (hasSound(layers, layer.soundRef)) {
       say(t('draft.alreadyIn', { name: getSoundName(layer.soundRef) }));
       return false;
     }
