@@ -22,5 +22,5 @@ export async function createApp(
   device.onForeground(archive.flush);
 
   const services = createServices({ ...adapters, archive, stores, say, t }, audioOutput);
-  return { archive, clock, device, services, stores };
+  return { archive, clock, device, say, services, stores };
 }

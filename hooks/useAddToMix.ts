@@ -7,9 +7,9 @@ import { useApp } from './useApp';
 /** Adds a sound to the draft from outside the Mixer, where only a message can show that it worked. */
 export function useAddToMix(): (sound: LibrarySound) => void {
   const { t } = useTranslation();
-  const { services, stores } = useApp();
+  const { say, services } = useApp();
   return (sound) => {
     if (!services.draft.addSound(sound)) return;
-    stores.messages.getState().say(t('library.added', { name: sound.name }));
+    say(t('library.added', { name: sound.name }));
   };
 }

@@ -4,7 +4,7 @@ import type { Core } from '@/services/core';
 import type { Services } from '@/services/createServices';
 
 /** One running Tinroof, as its screens reach it. */
-export interface App extends Pick<Core, 'archive' | 'clock' | 'device' | 'stores'> {
+export interface App extends Pick<Core, 'archive' | 'clock' | 'device' | 'say' | 'stores'> {
   services: Services;
 }
 

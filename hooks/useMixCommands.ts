@@ -18,9 +18,8 @@ interface MixCommands {
 /** None of these starts sound. */
 export function useMixCommands(): MixCommands {
   const { t } = useTranslation();
-  const { services, stores } = useApp();
+  const { say, services, stores } = useApp();
   const { open } = useSheets();
-  const { say } = stores.messages.getState();
 
   return {
     startNewMix() {

@@ -30,7 +30,7 @@ function suggestName({ name, layers }: Draft, library: Library): string {
 /** Renames `mix`, or saves the draft as a new mix if `mix` is null. */
 export function useMixNameForm(mix: Mix | null): MixNameForm {
   const { t } = useTranslation();
-  const { services, stores } = useApp();
+  const { say, services, stores } = useApp();
   const [initialName] = useState(
     () => mix?.name ?? suggestName(stores.drafts.getState().current, stores.library.getState()),
   );
@@ -52,7 +52,6 @@ export function useMixNameForm(mix: Mix | null): MixNameForm {
       setIsSubmitted(true);
       if (problem) return false;
       const savedMix = mix ? services.mixes.rename(mix.id, name) : services.mixes.saveDraftAs(name);
-      const { say } = stores.messages.getState();
       if (savedMix) say(t(mix ? 'mixes.renamed' : 'mixer.savedMessage', { name: savedMix.name }));
       else say(t('mixes.notFound'));
       return true;

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Preview } from '@/services/own/preview';
 import type { PreviewState } from '@/stores/ownAudio';
+import { isPreviewActive } from '@/stores/playback';
 import type { Seconds } from '@/types/units';
 
 import { useApp } from './useApp';
@@ -18,10 +19,7 @@ export function usePreview(): PreviewControl {
     ...services.own.preview,
     session: useStore(stores.preview, ({ session }) => session),
     peaks: useStore(stores.preview, ({ peaks }) => peaks),
-    isPlaying: useStore(
-      stores.playback,
-      ({ sounding, starting }) => (starting ?? sounding) === 'preview',
-    ),
+    isPlaying: useStore(stores.playback, isPreviewActive),
   };
 }
 

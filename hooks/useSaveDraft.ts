@@ -12,13 +12,13 @@ interface SaveDraft {
 
 export function useSaveDraft(): SaveDraft {
   const { t } = useTranslation();
-  const { services, stores } = useApp();
+  const { say, services } = useApp();
   const { open } = useSheets();
   const requestSaveAs = (): void => open({ name: 'mixName', mix: null });
 
   function overwriteMix(): void {
     const mix = services.mixes.saveDraft();
-    if (mix) stores.messages.getState().say(t('mixer.savedMessage', { name: mix.name }));
+    if (mix) say(t('mixer.savedMessage', { name: mix.name }));
     else requestSaveAs();
   }
 

@@ -99,3 +99,11 @@ export function withSounds(layers: MixLayer[], library: Library): LayerWithSound
     return sound ? [{ layer, sound }] : [];
   });
 }
+
+export function filterByAvailability(
+  layers: MixLayer[],
+  library: Library,
+  availability: LibrarySound['availability'],
+): LayerWithSound[] {
+  return withSounds(layers, library).filter(({ sound }) => sound.availability === availability);
+}

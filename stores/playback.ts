@@ -15,6 +15,11 @@ export function isPlaying(state: PlaybackState): boolean {
   return state.sounding === 'main';
 }
 
+/** Whether a preview is loading, or is playing with no main source loading to replace it. */
+export function isPreviewActive({ sounding, starting }: PlaybackState): boolean {
+  return (starting ?? sounding) === 'preview';
+}
+
 export function createMasterStore(archive: Archive): StoreApi<{ volume: number }> {
   const schema = z.object({ volume: volumeSchema });
   return archive.single('master', schema, { volume: FULL_VOLUME }, { isDragged: true });

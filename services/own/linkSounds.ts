@@ -5,7 +5,7 @@ import type { Core } from '@/services/core';
 import type { DraftEditor } from '@/services/mixer/draftEditor';
 import type { Playback } from '@/services/playback/playback';
 import type { Tap } from '@/services/tap/Tap';
-import { withSounds } from '@/stores/library';
+import { filterByAvailability } from '@/stores/library';
 import { type DownloadProgress, INITIAL_PROGRESS } from '@/stores/ownAudio';
 import type { Draft } from '@/types/draft';
 import type { Seconds } from '@/types/units';
@@ -85,12 +85,11 @@ export function createLinkSounds(
   }
 
   async function downloadAndPlay(tap: Tap, source: Draft): Promise<void> {
-    const sounds = withSounds(source.layers, library.getState()).map(({ sound }) => sound);
-    const downloads = sounds.map(({ ref }) => downloadSound(ref.id));
-    const isPaused = !stores.playback.getState().sounding;
-    if (sounds.some(({ availability }) => availability === 'ready')) {
+    const downloads = source.layers.map(({ soundRef }) => downloadSound(soundRef.id));
+    const isSilent = !stores.playback.getState().sounding;
+    if (filterByAvailability(source.layers, library.getState(), 'ready').length > 0) {
       await playback.playWhatIsHere(tap, source);
-    } else if (isPaused && source !== stores.drafts.getState().current) {
+    } else if (isSilent && source !== stores.drafts.getState().current) {
       // Loaded paused, so that Play starts it after the download.
       draft.replace(source);
     }

@@ -13,6 +13,7 @@ import type { DraftEditor } from '@/services/mixer/draftEditor';
 import type { Tap } from '@/services/tap/Tap';
 import { createOwnSound, type LayerWithSound } from '@/stores/library';
 import type { PreviewSession } from '@/stores/ownAudio';
+import { isPreviewActive } from '@/stores/playback';
 import type { Milliseconds, Seconds } from '@/types/units';
 import type { Trim, UserSound } from '@/types/userSound';
 
@@ -87,9 +88,8 @@ export function createPreview(
   }
 
   function pausePreview(): void {
-    const { sounding, starting } = playback.getState();
     // If the main channel is starting, a stop would invalidate its tap.
-    if ((starting ?? sounding) === 'preview') speaker.stop('preview');
+    if (isPreviewActive(playback.getState())) speaker.stop('preview');
   }
 
   function endSession(): void {

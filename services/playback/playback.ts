@@ -4,7 +4,7 @@ import type { Speaker } from '@/services/audio/speaker';
 import type { Core } from '@/services/core';
 import type { DraftEditor } from '@/services/mixer/draftEditor';
 import type { Tap } from '@/services/tap/Tap';
-import { type LayerWithSound, type LibrarySound, withSounds } from '@/stores/library';
+import { filterByAvailability, type LayerWithSound, type LibrarySound } from '@/stores/library';
 import { isPlaying } from '@/stores/playback';
 import type { Draft } from '@/types/draft';
 import type { Mix } from '@/types/mix';
@@ -32,13 +32,15 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
   /** Link sounds that the listener went on without, so that Play after a pause asks no more. */
   let goneWithout = new Set<string>();
 
-  function partsThatAre(wanted: LibrarySound['availability'], source: Draft): LayerWithSound[] {
-    const parts = withSounds(source.layers, library.getState());
-    return parts.filter(({ sound }) => sound.availability === wanted);
+  function selectLayers(
+    availability: LibrarySound['availability'],
+    source: Draft,
+  ): LayerWithSound[] {
+    return filterByAvailability(source.layers, library.getState(), availability);
   }
 
   function followDraft(): void {
-    speaker.updateLayers('main', partsThatAre('ready', draft()));
+    speaker.updateLayers('main', selectLayers('ready', draft()));
   }
   drafts.subscribe(followDraft);
   library.subscribe(followDraft);
@@ -46,19 +48,19 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
   playback.subscribe(followDraft);
 
   async function playWhatIsHere(tap: Tap, source: Draft): Promise<void> {
-    const parts = partsThatAre('ready', source);
+    const parts = selectLayers('ready', source);
     if (parts.length === 0) {
       return say(t(source.layers.length === 0 ? 'player.emptyMix' : 'player.nothingHere'));
     }
-    goneWithout = new Set(partsThatAre('downloadable', source).map(({ sound }) => sound.ref.id));
+    goneWithout = new Set(selectLayers('downloadable', source).map(({ sound }) => sound.ref.id));
     const adopt = source === draft() ? undefined : () => editor.replace(source);
     await speaker.startPlayback(tap, 'main', parts, adopt);
   }
 
   async function play(tap: Tap, source: Draft, answered = new Set<string>()): Promise<void> {
     const { open } = sheets.getState();
-    const absent = partsThatAre('downloadable', source);
-    if (partsThatAre('locked', source).length > 0) open({ name: 'unlock' });
+    const absent = selectLayers('downloadable', source);
+    if (selectLayers('locked', source).length > 0) open({ name: 'unlock' });
     else if (absent.every(({ sound }) => answered.has(sound.ref.id)))
       await playWhatIsHere(tap, source);
     else open({ name: 'missingLinks', draft: source });
@@ -80,7 +82,7 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
       return isOn ? Promise.resolve() : play(tap, draftOfMix(mix));
     },
     pause: () => speaker.stop('listener'),
-    warm: (ref) => partsThatAre('ready', solo(ref)).forEach(speaker.warm),
+    warm: (ref) => selectLayers('ready', solo(ref)).forEach(speaker.warm),
     setMasterVolume: (volume) => master.setState({ volume: wholeVolume(volume) }),
   };
 }

@@ -4,7 +4,7 @@ import { soundKey } from '@/rules/soundKey';
 import { live } from '@/rules/stamps';
 import type { Core } from '@/services/core';
 import { describeSource, type SourceSummary } from '@/services/playback/describeSource';
-import { type Library, withSounds } from '@/stores/library';
+import { filterByAvailability, type Library } from '@/stores/library';
 import type { Mix } from '@/types/mix';
 import type { ReminderTarget } from '@/types/reminder';
 
@@ -23,8 +23,7 @@ export function describeTarget(
   if (target.kind === 'mix') {
     const mix = live(mixes[target.id]);
     if (!mix) return null;
-    const layers = withSounds(mix.layers, library);
-    const isLocked = layers.some(({ sound }) => sound.availability === 'locked');
+    const isLocked = filterByAvailability(mix.layers, library, 'locked').length > 0;
     return { ...describeSource(mix, library, t), target, isLocked };
   }
   const sound = library.get(soundKey(target));
