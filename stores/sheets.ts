@@ -7,19 +7,20 @@ import type { Reminder, ReminderError, ReminderTarget } from '@/types/reminder';
 import type { BundledSound, OwnSound } from './library';
 import type { SyncOfferReason } from './sync';
 
+export type DiscardSubject = 'mixName' | 'newSound' | 'reminder' | 'soundChanges';
+
 type OwnAudioSheet =
   | { name: 'addAudio' | 'link' | 'preview' | 'record' }
-  | { name: 'discardAudio'; isNewSound: boolean; onDiscard(): void }
   | { name: 'deleteSound' | 'ownSound' | 'renameSound'; sound: OwnSound };
 
 /** Each sheet, with what it needs to know. */
 export type SheetRequest =
   | OwnAudioSheet
+  | { name: 'discard'; subject: DiscardSubject; onDiscard(): void }
   | { name: 'missingLinks'; draft: Draft }
   | MixSheetRequest
   | { name: 'night' }
   | { name: 'nowPlaying' }
-  | { name: 'reminderDiscard' }
   | { name: 'reminderEditor'; reminder?: Reminder; error?: ReminderError }
   | {
       name: 'reminderTarget';
@@ -33,7 +34,7 @@ export type SheetRequest =
   | { name: 'unlock' };
 
 type MixSheetRequest =
-  | { name: 'addSound' | 'discardMixName' | 'mixerMenu' | 'unsyncMix' }
+  | { name: 'addSound' | 'mixerMenu' | 'unsyncMix' }
   | { name: 'deleteMix' | 'mixMenu'; mix: Mix }
   | { name: 'layerSettings'; layerId: string }
   | { name: 'mixName'; mix: Mix | null };

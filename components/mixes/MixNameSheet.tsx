@@ -26,11 +26,15 @@ export function MixNameSheet({ mix }: { mix: Mix | null }): ReactElement {
       ? t('mixes.name.suffixed', { name: suffixedName })
       : t('mixes.name.hint');
 
+  function confirmDiscard(): void {
+    open({ name: 'discard', subject: 'mixName', onDiscard: onRequestClose });
+  }
+
   return (
     <Sheet
       title={t(mix ? 'mixes.name.renameTitle' : 'mixes.name.saveTitle')}
       footer={<PillButton label={t('common.save')} onPress={submitAndClose} />}
-      onDismiss={isDirty ? () => open({ name: 'discardMixName' }) : undefined}
+      onDismiss={isDirty ? confirmDiscard : undefined}
     >
       <TextField
         autoFocus

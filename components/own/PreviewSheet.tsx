@@ -27,7 +27,11 @@ export function PreviewSheet(): ReactElement | null {
   const hasUnsavedChanges = isNew || sound !== initialSound || name !== sound.name;
 
   function confirmDiscard(): void {
-    open({ name: 'discardAudio', isNewSound: isNew, onDiscard: discardChanges });
+    open({
+      name: 'discard',
+      subject: isNew ? 'newSound' : 'soundChanges',
+      onDiscard: discardChanges,
+    });
   }
 
   return (

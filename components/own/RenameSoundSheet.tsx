@@ -25,7 +25,7 @@ export function RenameSoundSheet({ sound }: { sound: OwnSound }): ReactElement {
   }
 
   function confirmDiscard(): void {
-    open({ name: 'discardAudio', isNewSound: false, onDiscard: onRequestClose });
+    open({ name: 'discard', subject: 'soundChanges', onDiscard: onRequestClose });
   }
 
   return (

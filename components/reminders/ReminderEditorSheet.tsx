@@ -47,12 +47,16 @@ export function ReminderEditorSheet({ reminder, initialError }: Props): ReactEle
     </>
   );
 
+  function confirmDiscard(): void {
+    open({ name: 'discard', subject: 'reminder', onDiscard: onRequestClose });
+  }
+
   return (
     <Sheet
       title={t(reminder ? 'reminders.editor.editTitle' : 'reminders.editor.newTitle')}
       subtitle={delivery.kind === 'whileOpen' ? t('reminders.whileOpen') : undefined}
       footer={footer}
-      onDismiss={form.isDirty ? () => open({ name: 'reminderDiscard' }) : undefined}
+      onDismiss={form.isDirty ? confirmDiscard : undefined}
     >
       <TargetField
         label={t('reminders.editor.target')}

@@ -8,13 +8,11 @@ import { AddSoundSheet } from '@/components/mixer/AddSoundSheet';
 import { LayerSettingsSheet } from '@/components/mixer/LayerSettingsSheet';
 import { MixerMenuSheet } from '@/components/mixer/MixerMenuSheet';
 import { DeleteMixSheet } from '@/components/mixes/DeleteMixSheet';
-import { DiscardMixNameSheet } from '@/components/mixes/DiscardMixNameSheet';
 import { MixMenuSheet } from '@/components/mixes/MixMenuSheet';
 import { MixNameSheet } from '@/components/mixes/MixNameSheet';
 import { UnsyncMixSheet } from '@/components/mixes/UnsyncMixSheet';
 import { AddAudioSheet } from '@/components/own/AddAudioSheet';
 import { DeleteSoundSheet } from '@/components/own/DeleteSoundSheet';
-import { DiscardAudioSheet } from '@/components/own/DiscardAudioSheet';
 import { LinkSheet } from '@/components/own/LinkSheet';
 import { MissingLinksSheet } from '@/components/own/MissingLinksSheet';
 import { OwnSoundSheet } from '@/components/own/OwnSoundSheet';
@@ -23,7 +21,6 @@ import { RecordSheet } from '@/components/own/RecordSheet';
 import { RenameSoundSheet } from '@/components/own/RenameSoundSheet';
 import { NightView } from '@/components/player/NightView';
 import { NowPlayingSheet } from '@/components/player/NowPlayingSheet';
-import { DiscardReminderSheet } from '@/components/reminders/DiscardReminderSheet';
 import { ReminderEditorSheet } from '@/components/reminders/ReminderEditorSheet';
 import { TargetPickerSheet } from '@/components/reminders/TargetPickerSheet';
 import { UsageCountsSheet } from '@/components/settings/UsageCountsSheet';
@@ -34,6 +31,7 @@ import { UnlockSheet } from '@/components/unlock/UnlockSheet';
 import { useApp } from '@/hooks/useApp';
 import { type SheetRequest, topSheet } from '@/stores/sheets';
 
+import { DiscardSheet } from './DiscardSheet';
 import { Notices } from './Notices';
 
 function sheetFor(request: SheetRequest): ReactNode {
@@ -42,8 +40,8 @@ function sheetFor(request: SheetRequest): ReactNode {
       return <AddAudioSheet />;
     case 'deleteSound':
       return <DeleteSoundSheet sound={request.sound} />;
-    case 'discardAudio':
-      return <DiscardAudioSheet isNewSound={request.isNewSound} onDiscard={request.onDiscard} />;
+    case 'discard':
+      return <DiscardSheet subject={request.subject} onDiscard={request.onDiscard} />;
     case 'link':
       return <LinkSheet />;
     case 'missingLinks':
@@ -62,8 +60,6 @@ function sheetFor(request: SheetRequest): ReactNode {
       return <AddSoundSheet />;
     case 'deleteMix':
       return <DeleteMixSheet mix={request.mix} />;
-    case 'discardMixName':
-      return <DiscardMixNameSheet />;
     case 'layerSettings':
       return <LayerSettingsSheet layerId={request.layerId} />;
     case 'mixerMenu':
@@ -76,8 +72,6 @@ function sheetFor(request: SheetRequest): ReactNode {
       return <UnsyncMixSheet />;
     case 'nowPlaying':
       return <NowPlayingSheet />;
-    case 'reminderDiscard':
-      return <DiscardReminderSheet />;
     case 'reminderEditor':
       return <ReminderEditorSheet reminder={request.reminder} initialError={request.error} />;
     case 'reminderTarget':

@@ -48,7 +48,7 @@ describe('over the Mixer', () => {
   test('closing Preview & Name asks before discarding the audio', async () => {
     await acting(() => previewFile(phone));
     await pressButton('Close');
-    expect(phone.openSheets()).toEqual(['preview', 'discardAudio']);
+    expect(phone.openSheets()).toEqual(['preview', 'discard']);
   });
 
   test('audio added from the sound picker joins the mix by default', async () => {
