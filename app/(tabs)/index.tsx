@@ -1,52 +1,24 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { SoundBrowser } from '@/components/library/SoundBrowser';
-import { RoundButton } from '@/components/ui/RoundButton';
-import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchableScreen } from '@/components/ui/SearchableScreen';
 import { useSheets } from '@/hooks/useSheets';
-import { size, space } from '@/theme';
 
 export default function LibraryTab(): ReactElement {
   const { t } = useTranslation();
   const { open } = useSheets();
-  const [query, setQuery] = useState<string | null>(null);
-  const isSearching = query !== null;
-
-  const actions = (
-    <>
-      <RoundButton
-        icon={isSearching ? 'close' : 'magnify'}
-        label={t(isSearching ? 'library.closeSearch' : 'library.search')}
-        onPress={() => setQuery(isSearching ? null : '')}
-      />
-      <RoundButton
-        icon="plus"
-        label={t('own.add.title')}
-        onPress={() => open({ name: 'addAudio' })}
-      />
-    </>
-  );
 
   return (
-    <Screen wide title={t('shell.tabs.index')} actions={actions}>
-      {isSearching && (
-        <SearchField
-          autoFocus
-          label={t('library.searchField')}
-          placeholder={t('library.searchHint')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-      )}
-      <SoundBrowser query={query?.trim() ?? ''} />
-    </Screen>
+    <SearchableScreen
+      title={t('shell.tabs.index')}
+      searchText={{
+        button: t('library.search'),
+        field: t('library.searchField'),
+        placeholder: t('library.searchHint'),
+      }}
+      addAction={{ label: t('own.add.title'), onPress: () => open({ name: 'addAudio' }) }}
+      renderList={(query) => <SoundBrowser query={query} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { maxWidth: size.sheetWidth, marginHorizontal: space.side, marginBottom: space.x3 },
-});
