@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, space, usePalette, type IconName } from '@/theme';
 
@@ -21,23 +21,16 @@ interface Props {
   level?: keyof typeof LEVELS;
   icon?: IconName;
   action?: Action;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A message that stays in the page. Screen readers say a warning or an error as it appears. */
-export function InlineNotice({
-  message,
-  level = 'info',
-  icon,
-  action,
-  style,
-}: Props): ReactElement {
+export function InlineNotice({ message, level = 'info', icon, action }: Props): ReactElement {
   const color = usePalette()[LEVELS[level].tone];
   const isUrgent = level !== 'info';
   useAnnouncement(isUrgent ? message : null);
 
   return (
-    <GlassPanel style={[styles.notice, isUrgent && { borderColor: color }, style]}>
+    <GlassPanel style={[styles.notice, isUrgent && { borderColor: color }]}>
       <Icon name={icon ?? LEVELS[level].icon} size={20} color={color} />
       <View style={styles.body}>
         <AppText role={isUrgent ? 'alert' : undefined} variant="detail">

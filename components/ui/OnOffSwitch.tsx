@@ -15,10 +15,9 @@ interface Props {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function OnOffSwitch({ label, value, onChange, disabled }: Props): ReactElement {
+export function OnOffSwitch({ label, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: durationMs.quick }) }],
@@ -29,7 +28,6 @@ export function OnOffSwitch({ label, value, onChange, disabled }: Props): ReactE
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.target}
     >

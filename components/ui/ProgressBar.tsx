@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius, themedStyles, usePalette } from '@/theme';
+import { clamp } from '@/rules/numbers';
+import { radius, themedStyles } from '@/theme';
 
 interface Props {
   /** The name that a screen reader says. */
   label: string;
   /** From 0 to 1, or null while the total is not known. */
   share: number | null;
-  tint?: string;
 }
 
-export function ProgressBar({ label, share, tint }: Props): ReactElement {
+export function ProgressBar({ label, share }: Props): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
-  const percent = share === null ? undefined : Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const percent = share === null ? undefined : Math.round(clamp(share, 0, 1) * 100);
 
   return (
     <View
@@ -27,11 +26,7 @@ export function ProgressBar({ label, share, tint }: Props): ReactElement {
       style={styles.track}
     >
       <View
-        style={[
-          styles.fill,
-          { backgroundColor: tint ?? palette.accent },
-          percent === undefined ? styles.unknown : { width: `${percent}%` },
-        ]}
+        style={[styles.fill, percent === undefined ? styles.unknown : { width: `${percent}%` }]}
       />
     </View>
   );
@@ -39,6 +34,6 @@ export function ProgressBar({ label, share, tint }: Props): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   track: { borderRadius: radius.pill, backgroundColor: palette.track },
-  fill: { height: 6, borderRadius: radius.pill },
+  fill: { height: 6, borderRadius: radius.pill, backgroundColor: palette.accent },
   unknown: { opacity: 0.35 },
 }));

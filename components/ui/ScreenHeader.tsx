@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space, type TextVariant } from '@/theme';
 
 import { AppText } from './AppText';
-import { RoundButton } from './RoundButton';
-import type { PressHandler } from './Tappable';
 
 /** The header does not scroll, so these limits bound its height. */
 const TITLE_SCALE_LIMIT = 1.4;
@@ -25,23 +22,14 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Buttons at the title's right. */
   actions?: ReactNode;
-  /** Shows a Back button. */
-  onBack?: PressHandler;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  actions,
-  onBack,
-}: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
+export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const variant = getTitleVariant((title.length * POINTS_PER_CHARACTER * fontScale) / width);
 
   return (
     <View style={styles.header}>
-      {onBack && <RoundButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <View style={styles.titles}>
         <AppText
           role="heading"

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { knobSurface, radius, size, themedStyles, usePalette } from '@/theme';
 
 import { getSliderProps } from './sliderProps';
-import { snap, THUMB, useSliderDrag } from './useSliderDrag';
+import { snapValue, THUMB, useSliderDrag } from './useSliderDrag';
 
 const NUDGES_END_TO_END = 20;
 
@@ -16,63 +16,46 @@ interface Props {
   value: number;
   /** The value in words, where the number alone would not do. */
   valueText?: string;
-  min?: number;
   max?: number;
-  step?: number;
   /** How far an arrow key or a screen reader's swipe goes: a twentieth of the range, unless given. */
   nudge?: number;
   tint?: string;
-  disabled?: boolean;
   /** Each new value, while the finger moves. */
-  onChange?: (value: number) => void;
-  /** The last value, when the finger lifts or after a key. */
-  onCommit?: (value: number) => void;
+  onChange: (value: number) => void;
   style?: StyleProp<ViewStyle>;
 }
 
+/** A slider over the integers from 0 to `max`. */
 export function ValueSlider({
   label,
   value,
   valueText,
-  min = 0,
   max = 100,
-  step = 1,
-  nudge = Math.max(step, (max - min) / NUDGES_END_TO_END),
+  nudge = max / NUDGES_END_TO_END,
   tint,
-  disabled = false,
   onChange,
-  onCommit,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const scale = { min, max, step };
-  const { gesture, shown, travel } = useSliderDrag({
-    ...scale,
-    value,
-    disabled,
-    onChange,
-    onCommit,
-  });
+  const { gesture, shown, travel } = useSliderDrag({ value, max, onChange });
 
   // Fill and thumb both only translate, so a drag costs no layout.
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: (travel.get() * (shown.get() - min)) / Math.max(step, max - min) }],
+    transform: [{ translateX: (travel.get() * shown.get()) / max }],
   }));
 
-  function jumpTo(target: number): void {
-    const next = snap(target, scale);
-    if (disabled || next === value) return;
-    onChange?.(next);
-    onCommit?.(next);
+  function setValue(target: number): void {
+    const next = snapValue(target, max);
+    if (next !== value) onChange(next);
   }
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        {...getSliderProps({ label, value, valueText, min, max, step: nudge, disabled }, jumpTo)}
+        {...getSliderProps({ label, value, valueText, min: 0, max, step: nudge }, setValue)}
         onLayout={({ nativeEvent }) => travel.set(nativeEvent.layout.width - THUMB)}
-        style={[styles.slider, disabled && styles.disabled, style]}
+        style={[styles.slider, style]}
       >
         <View style={styles.track}>
           <Animated.View
@@ -93,7 +76,6 @@ const useStyles = themedStyles((palette) => ({
     outlineColor: palette.accent,
     cursor: 'pointer',
   },
-  disabled: { opacity: 0.45 },
   track: {
     height: 6,
     borderRadius: radius.pill,

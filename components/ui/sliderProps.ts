@@ -11,12 +11,11 @@ interface SliderOptions {
   min: number;
   max: number;
   step: number;
-  disabled?: boolean;
 }
 
 /** Returns the props that expose a view as a slider to keyboards and screen readers. */
 export function getSliderProps(
-  { label, value, valueText, min, max, step, disabled = false }: SliderOptions,
+  { label, value, valueText, min, max, step }: SliderOptions,
   setValue: (value: number) => void,
 ): ViewProps {
   const incrementValue = (): void => setValue(value + step);
@@ -30,8 +29,7 @@ export function getSliderProps(
     'aria-valuemax': Math.round(max),
     'aria-valuenow': Math.round(value),
     'aria-valuetext': valueText,
-    'aria-disabled': disabled,
-    tabIndex: disabled ? -1 : 0,
+    tabIndex: 0,
     accessibilityActions: SCREEN_READER_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) =>
       nativeEvent.actionName === 'increment' ? incrementValue() : decrementValue(),

@@ -3,6 +3,8 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '@/rules/numbers';
+
 export const THUMB = 22;
 
 /** A finger that goes this far sideways drags the thumb; this far up or down, it scrolls. */
@@ -10,17 +12,10 @@ const DRAG_SLOP = 4;
 const SCROLL_SLOP = 8;
 const SLOW_TAP_MS = 5000;
 
-interface Scale {
-  min: number;
-  max: number;
-  step: number;
-}
-
-interface Options extends Scale {
+interface Options {
   value: number;
-  disabled: boolean;
-  onChange?: (value: number) => void;
-  onCommit?: (value: number) => void;
+  max: number;
+  onChange: (value: number) => void;
 }
 
 interface SliderDrag {
@@ -31,21 +26,14 @@ interface SliderDrag {
   travel: SharedValue<number>;
 }
 
-/** The nearest value on a slider's scale. */
-export function snap(value: number, { min, max, step }: Scale): number {
+/** The integer from 0 to `max` that is nearest to `value`. */
+export function snapValue(value: number, max: number): number {
   'worklet';
-  const stepped = Number((min + Math.round((value - min) / step) * step).toFixed(6));
-  return Math.min(max, Math.max(min, stepped));
+  return clamp(Math.round(value), 0, max);
 }
 
 /** Follows a drag or a tap on the UI thread, and calls back only when the value changes. */
-export function useSliderDrag({
-  value,
-  disabled,
-  onChange,
-  onCommit,
-  ...scale
-}: Options): SliderDrag {
+export function useSliderDrag({ value, max, onChange }: Options): SliderDrag {
   const shown = useSharedValue(value);
   const travel = useSharedValue(0);
   const isHeld = useSharedValue(false);
@@ -55,37 +43,23 @@ export function useSliderDrag({
     if (!isHeld.get()) shown.set(value);
   });
 
-  const follow = ({ x }: { x: number }): void => {
+  const moveThumb = ({ x }: { x: number }): void => {
     'worklet';
-    const share = (x - THUMB / 2) / Math.max(1, travel.get());
-    const next = snap(scale.min + share * (scale.max - scale.min), scale);
+    const fraction = (x - THUMB / 2) / Math.max(1, travel.get());
+    const next = snapValue(fraction * max, max);
     if (next === shown.get()) return;
     shown.set(next);
-    if (onChange) scheduleOnRN(onChange, next);
-  };
-
-  const commit = (): void => {
-    'worklet';
-    isHeld.set(false);
-    if (onCommit) scheduleOnRN(onCommit, shown.get());
+    scheduleOnRN(onChange, next);
   };
 
   const drag = Gesture.Pan()
-    .enabled(!disabled)
     .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
     .onStart(() => isHeld.set(true))
-    .onUpdate(follow)
-    .onEnd(commit);
+    .onUpdate(moveThumb)
+    .onEnd(() => isHeld.set(false));
 
-  const tap = Gesture.Tap()
-    .enabled(!disabled)
-    .maxDistance(SCROLL_SLOP)
-    .maxDuration(SLOW_TAP_MS)
-    .onStart((event) => {
-      follow(event);
-      commit();
-    });
+  const tap = Gesture.Tap().maxDistance(SCROLL_SLOP).maxDuration(SLOW_TAP_MS).onStart(moveThumb);
 
   return { gesture: Gesture.Race(drag, tap), shown, travel };
 }
