@@ -11,7 +11,29 @@ const ES_MODULES = [
   'uuid',
 ];
 
-const SWC_OPTIONS = { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } };
+const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true };
+
+// SWC replaces the presets' Babel, which needs minutes for React Native on a cold cache.
+function createSwcTransformer({ parser, transform } = {}) {
+  const jsc = {
+    parser,
+    target: 'es2022',
+    transform: { react: { runtime: 'automatic' }, ...transform },
+  };
+  return ['@swc/jest', { jsc, sourceMaps: true }];
+}
+
+function createPhoneTransform(os) {
+  // React Native and Expo rely on these two behaviors of babel-preset-expo.
+  const transform = {
+    useDefineForClassFields: false,
+    optimizer: { globals: { envs: { EXPO_OS: JSON.stringify(os) } } },
+  };
+  return {
+    '\\.jsx?$': createSwcTransformer({ parser: FLOW_PARSER, transform }),
+    '\\.tsx?$': createSwcTransformer({ transform }),
+  };
+}
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -23,8 +45,7 @@ const inNode = (displayName, folders) => ({
   ...shared,
   displayName,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
-  // These tests load no React Native code, so they can skip its slow Babel preset.
-  transform: { '\\.[jt]sx?$': ['@swc/jest', SWC_OPTIONS] },
+  transform: { '\\.[jt]sx?$': createSwcTransformer() },
   // Sample loops call Math millions of times, and a sandbox global is slow to look up.
   sandboxInjectedGlobals: ['Math'],
   testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.ts`),
@@ -34,6 +55,7 @@ const onPhone = (os, otherOs) => ({
   ...shared,
   displayName: os,
   preset: `jest-expo/${os}`,
+  transform: createPhoneTransform(os),
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
