@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, type View } from 'react-native';
 
 import { useSheetSlot } from './SheetSlot';
@@ -9,8 +9,10 @@ export function useDialog(isActive: boolean, onDismiss: () => void): RefObject<V
   const { isOpen } = useSheetSlot();
   const dismiss = useEffectEvent(onDismiss);
 
-  useEffect(() => {
-    if (!isOpen) Keyboard.dismiss();
+  // Also on open, since the keyboard of a field behind the dialog would cover it.
+  // A layout effect runs before a field inside the dialog reports its autofocus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
   }, [isOpen]);
 
   useEffect(() => {

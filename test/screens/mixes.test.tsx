@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { STARTER_MIX } from '@/data/starterMix';
 import { aLayer, aMix } from '@/test/support/records';
@@ -69,4 +70,11 @@ test('closing the name sheet asks before it discards typed text', async () => {
   await pressButton('Close');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Veranda');
+});
+
+test('a sheet that opens over a search dismisses the keyboard', async () => {
+  await pressButton('Search mixes');
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await pressButton('Options for Porch at Dusk');
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
