@@ -9,12 +9,14 @@ import { FONT_FILES } from '@/theme';
 
 import { AppRoot } from './AppRoot';
 import { beginLaunch } from './launch';
+import { configureListScheduling } from './listScheduling';
 
 const routes = require.context('../app', true, /\.tsx$/);
 
 /** What both entry points call. */
 export function startApp(adapters: Adapters): void {
   void preventAutoHideAsync();
+  configureListScheduling();
   // Requested before the first render, so that the fonts load while the app is being built.
   loadAsync(FONT_FILES).catch(console.warn);
   // Outside React, because Android unmounts the root while the process lives on.

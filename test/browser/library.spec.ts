@@ -8,9 +8,6 @@ import {
   test,
 } from './support/fixtures';
 
-/** Tall enough for the list to render every row at once. */
-const TALL_VIEWPORT = { width: 390, height: 3600 };
-
 const getHearts = (page) => page.getByRole('button', { name: /^Favorite ./ });
 const getRailChip = (page, name) => page.getByRole('tab', { name, exact: true });
 const selectFilter = (page, name) => page.getByRole('radio', { name, exact: true }).click();
@@ -24,7 +21,6 @@ test.beforeEach(({ page }) => openApp(page));
 
 test.describe('check 1: a fresh install with no network', () => {
   test('shows 48 sounds', async ({ page }) => {
-    await page.setViewportSize(TALL_VIEWPORT);
     await expect(getHearts(page)).toHaveCount(48);
   });
 
@@ -50,7 +46,6 @@ test('check 2: a locked sound opens the Unlock sheet and plays nothing', async (
 });
 
 test('the Free and Premium filters split the sounds 16 to 32', async ({ page }) => {
-  await page.setViewportSize(TALL_VIEWPORT);
   await selectFilter(page, 'Free');
   await expect(getHearts(page)).toHaveCount(16);
   await selectFilter(page, 'Premium');
