@@ -19,7 +19,11 @@ export function LicensesSheet(): ReactElement {
 
   return (
     <Sheet variant="tall" title={t('about.licenses.title')} subtitle={t('about.licenses.summary')}>
-      {entries === 'loading' && <Spinner color={quiet} />}
+      {entries === 'loading' && (
+        <View style={styles.loading}>
+          <Spinner color={quiet} />
+        </View>
+      )}
       {entries === 'failed' && <EmptyState icon="script-text" message={t('settings.loadFailed')} />}
       {Array.isArray(entries) && (
         <BottomSheetFlatList
@@ -46,16 +50,19 @@ function LicenseRow({ name, license, paragraphs }: LicenseEntry): ReactElement {
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={quiet} />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && (
-        <AppText selectable variant="detail" tone="quiet" style={styles.text}>
-          {paragraphs.join('\n\n')}
-        </AppText>
-      )}
+      {/* iOS rasterizes each Text whole, and a long license is thousands of points tall. */}
+      {isExpanded &&
+        paragraphs.map((paragraph, index) => (
+          <AppText key={index} selectable variant="detail" tone="quiet" style={styles.text}>
+            {paragraph}
+          </AppText>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   list: { paddingHorizontal: space.x1 },
   text: { paddingHorizontal: space.x4, paddingBottom: space.x4 },
 });

@@ -5,6 +5,11 @@ import { size, space, type IconName } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
+import { useScaledWindow } from './useScaledWindow';
+
+/** Below this scaled height, the full size puts the message under the keyboard or the mini bar. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 700;
+const MAX_TITLE_SCALE = 1.5;
 
 interface Props {
   icon: IconName;
@@ -17,12 +22,19 @@ interface Props {
 }
 
 export function EmptyState({ icon, tint, title, message, children }: Props): ReactElement {
+  const isCompact = useScaledWindow().height < MIN_HEIGHT_FOR_FULL_SIZE;
   return (
-    <View style={styles.empty}>
-      <IconBadge icon={icon} tint={tint} size={72} />
+    <View style={[styles.empty, isCompact && styles.compact]}>
+      <IconBadge icon={icon} tint={tint} size={isCompact ? 48 : 72} />
       <View style={styles.words}>
         {title ? (
-          <AppText role="heading" aria-level={2} variant="section" align="center">
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="section"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </AppText>
         ) : null}
@@ -44,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.side,
     paddingVertical: space.x8,
   },
+  compact: { gap: space.x3, paddingVertical: space.x3 },
   words: { width: '100%', maxWidth: size.sheetWidth, gap: space.x2 },
 });

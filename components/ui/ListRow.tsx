@@ -7,6 +7,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Tappable, type ControlProps } from './Tappable';
+import { useScaledWindow } from './useScaledWindow';
+
+/** Below this scaled width, the icon would force line breaks inside words. */
+const MIN_WIDTH_FOR_ICON = 200;
 
 export interface ListRowProps extends ControlProps {
   title: string;
@@ -34,9 +38,12 @@ export function ListRow({
   ...control
 }: ListRowProps): ReactElement {
   const palette = usePalette();
+  const hasRoomForIcon = useScaledWindow().width >= MIN_WIDTH_FOR_ICON;
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tint={danger ? palette.danger : tint} size={36} />}
+      {icon && hasRoomForIcon && (
+        <IconBadge icon={icon} tint={danger ? palette.danger : tint} size={36} />
+      )}
       <View style={styles.words}>
         <AppText variant="strong" tone={danger ? 'danger' : 'text'}>
           {title}

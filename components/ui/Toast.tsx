@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Tappable, type Action } from './Tappable';
 import { useAnnouncement } from './useAnnouncement';
 
+/** A toast does not scroll, so this bounds its height. */
+const MAX_FONT_SCALE = 1.4;
+
 interface Props {
   message: string;
   action?: Action;
@@ -19,12 +22,12 @@ export function Toast({ message, action }: Props): ReactElement {
 
   return (
     <Animated.View entering={FadeIn.duration(durationMs.quick)} style={styles.toast}>
-      <AppText role="alert" style={styles.message}>
+      <AppText role="alert" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Tappable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="action" tone="accent">
+          <AppText variant="action" tone="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {action.label}
           </AppText>
         </Tappable>

@@ -4,6 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { PillButton } from '@/components/ui/PillButton';
 import { useUnlock } from '@/hooks/useUnlock';
+import type { CheckoutNotice } from '@/stores/checkout';
+import type { IconName } from '@/theme';
+
+/** The other notices are failures, and keep the warning icon. */
+const NOTICE_ICONS: Partial<Record<CheckoutNotice, IconName>> = {
+  cancelled: 'information-outline',
+  offline: 'wifi-off',
+  pending: 'clock-outline',
+};
 
 /** Buy, at the store's price, and Restore, under whatever the store last said. */
 export function CheckoutButtons(): ReactElement {
@@ -16,7 +25,13 @@ export function CheckoutButtons(): ReactElement {
   }
   return (
     <>
-      {notice && <InlineNotice level="warning" message={t(`unlock.notices.${notice}`)} />}
+      {notice && (
+        <InlineNotice
+          level="warning"
+          icon={NOTICE_ICONS[notice]}
+          message={t(`unlock.notices.${notice}`)}
+        />
+      )}
       {price === null && notice ? (
         <PillButton icon="refresh" label={t('common.retry')} onPress={loadPrice} />
       ) : (
