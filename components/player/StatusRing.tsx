@@ -1,6 +1,6 @@
 import { secondsInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,23 +8,24 @@ import { Icon } from '@/components/ui/Icon';
 import { usePlayStatus } from '@/hooks/usePlayStatus';
 import { useSleepTimer, useTimeLeft } from '@/hooks/useSleepTimer';
 import { lengthText } from '@/i18n/formats';
-import { type IconName, space, usePalette, withAlpha } from '@/theme';
+import { type IconName, space, textStyles, usePalette, withAlpha } from '@/theme';
 import type { Countdown } from '@/types/sleepTimer';
 
-const DIAMETER = 204;
-const TEXT_SCALE_LIMIT = 1.35;
+import { DEFAULT_DIAMETER, MAX_FONT_SCALE } from './ringLayout';
+
+const ICON_SIZE = 56;
 const RING = { cx: 50, cy: 50, r: 48, strokeWidth: 3 };
-const ROUND = 2 * Math.PI * RING.r;
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 /** The countdown in a ring that empties, or with no timer, the sound's icon and whether it plays. */
-export function StatusRing({ icon }: { icon: IconName }): ReactElement {
+export function StatusRing({ icon, diameter }: { icon: IconName; diameter: number }): ReactElement {
   const { ground, track } = usePalette();
   const { countdown } = useSleepTimer();
   const status = usePlayStatus();
-  const side = DIAMETER * Math.min(useWindowDimensions().fontScale, TEXT_SCALE_LIMIT);
+  const scale = diameter / DEFAULT_DIAMETER;
 
   return (
-    <View style={[styles.ring, { width: side, height: side }]}>
+    <View style={[styles.ring, { width: diameter, height: diameter, padding: space.x5 * scale }]}>
       <Drawing>
         <Circle
           {...RING}
@@ -33,18 +34,24 @@ export function StatusRing({ icon }: { icon: IconName }): ReactElement {
           strokeWidth={countdown ? RING.strokeWidth : 0.5}
         />
       </Drawing>
-      {countdown ? <Remainder countdown={countdown} /> : <Icon name={icon} size={56} />}
-      <AppText variant="detail" align="center" maxFontSizeMultiplier={TEXT_SCALE_LIMIT}>
+      {countdown ? (
+        <Remainder countdown={countdown} scale={scale} />
+      ) : (
+        <Icon name={icon} size={Math.round(ICON_SIZE * scale)} />
+      )}
+      <AppText variant="detail" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {status}
       </AppText>
     </View>
   );
 }
 
-function Remainder({ countdown }: { countdown: Countdown }): ReactElement {
+function Remainder({ countdown, scale }: { countdown: Countdown; scale: number }): ReactElement {
   const { accent } = usePalette();
-  const left = useTimeLeft(countdown);
-  const share = (left * 1000) / (countdown.endAt - countdown.setAt);
+  const remainingSec = useTimeLeft(countdown);
+  const fraction = (remainingSec * 1000) / (countdown.endAt - countdown.setAt);
+  const variant = remainingSec < secondsInHour ? 'countdown' : 'clock';
+  const { fontSize, lineHeight } = textStyles[variant];
 
   return (
     <>
@@ -54,16 +61,17 @@ function Remainder({ countdown }: { countdown: Countdown }): ReactElement {
           fill="none"
           stroke={accent}
           strokeLinecap="round"
-          strokeDasharray={[share * ROUND, ROUND]}
+          strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
         />
       </Drawing>
       <AppText
         role="timer"
-        variant={left < secondsInHour ? 'countdown' : 'clock'}
-        maxFontSizeMultiplier={TEXT_SCALE_LIMIT}
-        style={styles.figures}
+        variant={variant}
+        // `scale` already includes the font scale.
+        allowFontScaling={false}
+        style={[styles.figures, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }]}
       >
-        {lengthText(left)}
+        {lengthText(remainingSec)}
       </AppText>
     </>
   );
@@ -81,7 +89,7 @@ function Drawing({ children }: { children: ReactElement }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center', padding: space.x5 },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
   figures: { fontVariant: ['tabular-nums'] },
 });

@@ -9,7 +9,7 @@ interface PaintingProps {
   frame: Frame;
 }
 
-/** Paints coats so that the frame covers the parent, cropped and never stretched. */
+/** Paints coats so that the frame covers the parent, cropped at its sides or its top. */
 export function Painting({ coats, frame }: PaintingProps): ReactElement {
   // Ids are shared across a web page, where a gradient in a hidden tab blanks its namesakes.
   const id = useId();
@@ -19,7 +19,7 @@ export function Painting({ coats, frame }: PaintingProps): ReactElement {
       width="100%"
       height="100%"
       viewBox={`${left} ${top} ${right - left} ${bottom - top}`}
-      preserveAspectRatio="xMidYMid slice"
+      preserveAspectRatio="xMidYMax slice"
     >
       <Defs>
         {coats.map(({ paint }, index) =>
