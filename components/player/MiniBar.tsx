@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tappable } from '@/components/ui/Tappable';
+import { useScaledWindow } from '@/components/ui/useScaledWindow';
 import { useSource } from '@/hooks/usePlayer';
 import { usePlayStatus } from '@/hooks/usePlayStatus';
 import { useSheets } from '@/hooks/useSheets';
@@ -17,6 +18,8 @@ import { MainPlayButton } from './MainPlayButton';
 
 /** The bar never scrolls away, and Now Playing has the same words at any size. */
 const TEXT_SCALE_LIMIT = 1.4;
+/** In points at 100% text. In a narrower window, the text needs the badge's width. */
+const MIN_WIDTH_FOR_BADGE = 360;
 
 /** What plays, or why it is paused, with Play and the Sleep Timer. It opens Now Playing. */
 export function MiniBar(): ReactElement | null {
@@ -27,6 +30,7 @@ export function MiniBar(): ReactElement | null {
   const { title, lead } = useSource();
   const { countdown } = useSleepTimer();
   const status = usePlayStatus();
+  const hasBadge = useScaledWindow().width >= MIN_WIDTH_FOR_BADGE;
   if (!lead) return null;
 
   return (
@@ -36,7 +40,7 @@ export function MiniBar(): ReactElement | null {
         onPress={() => open({ name: 'nowPlaying' })}
         style={styles.summary}
       >
-        <IconBadge icon={lead.icon} tint={palette.kinds[lead.kind]} />
+        {hasBadge && <IconBadge icon={lead.icon} tint={palette.kinds[lead.kind]} />}
         <View style={styles.words}>
           <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE_LIMIT}>
             {title}

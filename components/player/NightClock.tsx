@@ -12,6 +12,8 @@ import { NIGHT_COLORS, size, space } from '@/theme';
 import type { Countdown } from '@/types/sleepTimer';
 
 const FIGURE_SHARE_OF_WIDTH = 0.17;
+/** The night view does not scroll, so this bounds its height. */
+const MAX_FONT_SCALE = 1.4;
 
 /** The dim clock. Nothing ticks while paused, so it then shows only when asked, and is never stale. */
 export function NightClock({ isAsked }: { isAsked: boolean }): ReactElement {
@@ -27,16 +29,23 @@ export function NightClock({ isAsked }: { isAsked: boolean }): ReactElement {
     <View style={styles.face}>
       {(isPlaying || isAsked) && (
         <AppText
+          align="center"
           allowFontScaling={false}
           style={[styles.clock, { fontSize, lineHeight: fontSize * 1.25 }]}
         >
           {clockText(now)}
         </AppText>
       )}
-      <AppText variant="name" align="center" style={styles.detail}>
+      <AppText
+        variant="name"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.detail}
+      >
         {countdown ? <MinutesLeft countdown={countdown} /> : title}
       </AppText>
-      <AppText align="center" style={styles.detail}>
+      <AppText align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.detail}>
         {status}
       </AppText>
     </View>
@@ -45,15 +54,18 @@ export function NightClock({ isAsked }: { isAsked: boolean }): ReactElement {
 
 function MinutesLeft({ countdown }: { countdown: Countdown }): string {
   const { t } = useTranslation();
-  const left = Math.ceil(useTimeLeft(countdown) / secondsInMinute);
-  const hours = Math.floor(left / minutesInHour);
-  const minutes = left % minutesInHour;
-  return hours > 0 ? t('timer.hoursLeft', { hours, minutes }) : t('timer.minutesLeft', { minutes });
+  const totalMinutes = Math.ceil(useTimeLeft(countdown) / secondsInMinute);
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) return t('timer.minutesLeft', { minutes });
+  if (minutes === 0) return t('timer.hoursLeft', { hours });
+  return t('timer.hoursAndMinutesLeft', { hours, minutes });
 }
 
 const styles = StyleSheet.create({
   face: {
-    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'center',
     gap: space.x1,
     paddingHorizontal: space.side,
     pointerEvents: 'none',

@@ -18,6 +18,9 @@ import { NIGHT_COLORS, PaletteProvider, space } from '@/theme';
 import { MainPlayButton } from './MainPlayButton';
 import { NightClock } from './NightClock';
 
+/** Reserved while the controls are hidden, so that revealing them moves nothing. */
+const CONTROLS_HEIGHT = 114;
+
 /** A black screen with a dim clock. A touch only reveals the controls, and presses none of them. */
 export function NightView(): ReactElement {
   const { t } = useTranslation();
@@ -35,10 +38,10 @@ export function NightView(): ReactElement {
           <Tappable aria-label={t('player.night.reveal')} onPress={reveal} style={styles.dark} />
         </View>
         <View style={[styles.content, { paddingBottom }]}>
-          <View style={styles.half} />
+          <View style={styles.spacer} />
           <NightClock isAsked={areShown} />
-          <View style={styles.half}>
-            {notices}
+          {notices}
+          <View style={styles.controlsSlot}>
             {areShown && (
               <View
                 onFocus={reveal}
@@ -73,8 +76,9 @@ export function NightView(): ReactElement {
 const styles = StyleSheet.create({
   ground: { position: 'absolute', inset: 0, backgroundColor: NIGHT_COLORS.ground },
   dark: { flex: 1, outlineOffset: -4 },
-  content: { flex: 1, gap: space.x4, pointerEvents: 'box-none' },
-  half: { flex: 1, justifyContent: 'flex-end', gap: space.x4, pointerEvents: 'box-none' },
+  content: { flex: 1, justifyContent: 'flex-end', gap: space.x4, pointerEvents: 'box-none' },
+  spacer: { flexShrink: 1, height: CONTROLS_HEIGHT, pointerEvents: 'none' },
+  controlsSlot: { minHeight: CONTROLS_HEIGHT, pointerEvents: 'box-none' },
   controls: { gap: space.x4, paddingHorizontal: space.side },
   waking: { pointerEvents: 'none' },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.x8 },

@@ -73,7 +73,7 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '30%',
+    minWidth: '31%',
     minHeight: 60,
     padding: space.x2,
     borderRadius: radius.small,

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PillButton } from '@/components/ui/PillButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useTopSheet } from '@/hooks/useSheets';
 import { useSleepTimer } from '@/hooks/useSleepTimer';
 import { EXTRA_MINUTES } from '@/rules/sleepTimer';
 import { floatingSurface, radius, size, space, themedStyles, usePalette } from '@/theme';
@@ -18,6 +19,8 @@ export function FadeBanner(): ReactElement | null {
   const styles = useStyles();
   const { accent } = usePalette();
   const timer = useSleepTimer();
+  // The night view updates once a minute, which would freeze a count of seconds.
+  const hasSeconds = useTopSheet() !== 'night';
   useAnnouncement(timer.state === 'fading' ? t('timer.fading') : null);
   if (timer.state !== 'fading') return null;
 
@@ -28,9 +31,11 @@ export function FadeBanner(): ReactElement | null {
         <AppText role="alert" variant="strong" style={styles.grow}>
           {t('timer.fading')}
         </AppText>
-        <AppText variant="strong" tone="quiet" style={styles.figures}>
-          <TimeLeft countdown={timer.countdown} />
-        </AppText>
+        {hasSeconds && (
+          <AppText variant="strong" tone="quiet" style={styles.figures}>
+            <TimeLeft countdown={timer.countdown} />
+          </AppText>
+        )}
       </View>
       <View style={styles.answers}>
         <PillButton

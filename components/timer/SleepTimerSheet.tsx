@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
@@ -11,6 +12,7 @@ import { useIsPlaying } from '@/hooks/usePlayer';
 import { useClockText, useSleepTimer } from '@/hooks/useSleepTimer';
 import { useTap } from '@/hooks/useTap';
 import { useTimerForm } from '@/hooks/useTimerForm';
+import { space } from '@/theme';
 import { MAX_TIMER_MINUTES, timerChoiceSchema } from '@/types/sleepTimer';
 
 import { DurationChoices } from './DurationChoices';
@@ -29,6 +31,7 @@ export function SleepTimerSheet(): ReactElement {
   const closeThen = useCloseThen();
   const { onRequestClose } = useSheetSlot();
   const [wasRefused, setWasRefused] = useState(false);
+  const typedMinutes = form.mode === 'duration' ? form.typedMinutes : null;
 
   function submit(start: typeof set): void {
     if (!form.choice) return setWasRefused(true);
@@ -39,16 +42,23 @@ export function SleepTimerSheet(): ReactElement {
   const playAndSetTimer = useTap(async (tap) => submit((choice) => void playAndSet(tap, choice)));
 
   const footer = (
-    <>
+    <View style={typedMinutes === null ? styles.stackedActions : styles.inlineActions}>
       <PillButton
         icon={isPlaying ? undefined : 'play'}
         label={t(isPlaying ? 'timer.set' : 'timer.playAndSet')}
         onPress={isPlaying ? setTimer : playAndSetTimer}
+        style={styles.action}
       />
       {countdown && (
-        <PillButton compact variant="plain" label={t('timer.cancel')} onPress={closeThen(cancel)} />
+        <PillButton
+          compact
+          variant="plain"
+          label={t('timer.cancel')}
+          onPress={closeThen(cancel)}
+          style={styles.action}
+        />
       )}
-    </>
+    </View>
   );
 
   return (
@@ -63,6 +73,22 @@ export function SleepTimerSheet(): ReactElement {
         value={form.mode}
         onChange={(mode) => form.change({ mode })}
       />
+      {/* Above the presets, because the keyboard leaves only the top of the body visible. */}
+      {typedMinutes !== null && (
+        <TextField
+          label={t('timer.minutes')}
+          hint={t('timer.minutesHint', LIMIT)}
+          error={wasRefused && !form.choice ? t('timer.badMinutes', LIMIT) : null}
+          value={typedMinutes}
+          onChangeText={(text) => form.change({ typedMinutes: text })}
+          // The return key is no Play button.
+          onSubmitEditing={isPlaying ? setTimer : undefined}
+          submitBehavior="submit"
+          autoFocus={typedMinutes === ''}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
       {form.mode === 'duration' ? (
         <DurationChoices form={form} />
       ) : (
@@ -72,22 +98,14 @@ export function SleepTimerSheet(): ReactElement {
           onChange={(time) => form.change({ time })}
         />
       )}
-      {form.mode === 'duration' && form.typedMinutes !== null && (
-        <TextField
-          label={t('timer.minutes')}
-          hint={t('timer.minutesHint', LIMIT)}
-          error={wasRefused && !form.choice ? t('timer.badMinutes', LIMIT) : null}
-          value={form.typedMinutes}
-          onChangeText={(typedMinutes) => form.change({ typedMinutes })}
-          // The return key is no Play button.
-          onSubmitEditing={isPlaying ? setTimer : undefined}
-          submitBehavior="submit"
-          autoFocus={form.typedMinutes === ''}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
-      )}
       <FadePlan choice={form.choice} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedActions: { gap: space.x2 },
+  // One row leaves room for the Minutes field above a small phone's keyboard.
+  inlineActions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.x2 },
+  action: { flexGrow: 1 },
+});

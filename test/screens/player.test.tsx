@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { StatusRing } from '@/components/player/StatusRing';
-import { acting, pressButton, renderApp } from '@/test/support/renderApp';
+import { acting, pressButton, pressControl, renderApp } from '@/test/support/renderApp';
 
 jest.mock('@/components/player/StatusRing', () => ({ StatusRing: jest.fn() }));
 
@@ -23,6 +23,24 @@ test('the night view shows the time left', async () => {
   await pressButton('Set timer');
   await pressButton('Night view');
   expect(screen.getByText('30 min left')).toBeOnTheScreen();
+});
+
+test('the night view omits zero minutes', async () => {
+  await openNowPlaying();
+  await pressButton('Sleep Timer');
+  await pressControl('radio', '60 min');
+  await pressButton('Set timer');
+  await pressButton('Night view');
+  expect(screen.getByText('1 h left')).toBeOnTheScreen();
+});
+
+test('the mini bar shows Starting while the sound loads', async () => {
+  const phone = await renderApp();
+  await pressButton('Drizzle');
+  await pressButton('Pause');
+  phone.audioSession.claim = () => new Promise(() => {});
+  await pressButton('Play');
+  expect(screen.getByText('Starting…')).toBeOnTheScreen();
 });
 
 test('the hardware Back button closes only the top sheet', async () => {
