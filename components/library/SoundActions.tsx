@@ -40,5 +40,5 @@ export function SoundActions({ sound }: { sound: LibrarySound }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.x2 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: space.x3 },
 });

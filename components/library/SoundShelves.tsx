@@ -1,5 +1,12 @@
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
-import { FlatList, Keyboard, type ListRenderItem, useWindowDimensions, View } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  type ListRenderItem,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
 import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
@@ -8,7 +15,7 @@ import type { KindSection } from '@/services/library/sections';
 import { size, space } from '@/theme';
 
 import { GridLine } from './GridLine';
-import { type GridRow, planGrid } from './gridPlan';
+import { type GridRow, planFlatGrid, planGrid } from './gridPlan';
 import { KindRail } from './KindRail';
 import { useSectionScroll } from './useSectionScroll';
 
@@ -22,17 +29,20 @@ const drawRow: ListRenderItem<GridRow> = ({ item }) => <GridLine row={item} />;
 
 interface Props {
   sections: KindSection[];
+  /** Renders one grid, without the rail and the headings. */
+  isFlat: boolean;
   /** Follows the last section. */
   footer?: ReactNode;
 }
 
 /** The sections of tiles, under the rail that follows them. At first it draws only what is in view. */
-export function SoundShelves({ sections, footer }: Props): ReactElement {
+export function SoundShelves({ sections, isFlat, footer }: Props): ReactElement {
   const { width: windowWidth, height, fontScale } = useWindowDimensions();
   const width = Math.min(windowWidth, size.gridWidth) - 2 * space.side;
+  const planRows = isFlat ? planFlatGrid : planGrid;
   const rows = useMemo(
-    () => planGrid(sections, { width, fontScale }),
-    [fontScale, sections, width],
+    () => planRows(sections, { width, fontScale }),
+    [fontScale, planRows, sections, width],
   );
   const list = useRef<FlatList<GridRow>>(null);
   const { current, jumpTo, follow } = useSectionScroll(list, rows);
@@ -40,7 +50,9 @@ export function SoundShelves({ sections, footer }: Props): ReactElement {
 
   return (
     <>
-      <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
+      {!isFlat && (
+        <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
+      )}
       <FlatList
         ref={list}
         {...ARROW_NAVIGATION_PROPS}
@@ -59,6 +71,7 @@ export function SoundShelves({ sections, footer }: Props): ReactElement {
         // In a browser, `keyboardDismissMode` would also blur inputs on a programmatic scroll.
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isFlat && styles.flatContent}
         ListFooterComponent={<ListEnd>{footer}</ListEnd>}
       />
     </>
@@ -70,3 +83,5 @@ function ListEnd({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useBottomClearance();
   return <View style={{ paddingBottom, paddingHorizontal: space.side }}>{children}</View>;
 }
+
+const styles = StyleSheet.create({ flatContent: { paddingTop: space.x2 } });

@@ -48,20 +48,22 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
         style={[styles.tile, isSounding && lit]}
       >
         <Icon name={sound.icon} size={34} color={tint} />
-        <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>
-          {sound.name}
-        </AppText>
-        {origin && (
-          <AppText
-            id={noteId}
-            variant="detail"
-            tone={obstacle ? 'caution' : 'quiet'}
-            align="center"
-            numberOfLines={2}
-          >
-            {note}
+        <View style={styles.labels}>
+          <AppText variant="label" align="center" numberOfLines={2}>
+            {sound.name}
           </AppText>
-        )}
+          {origin && (
+            <AppText
+              id={noteId}
+              variant="detail"
+              tone={obstacle ? 'caution' : 'quiet'}
+              align="center"
+              numberOfLines={2}
+            >
+              {note}
+            </AppText>
+          )}
+        </View>
         <View
           style={[styles.status, sound.kind === 'own' ? styles.statusBottom : styles.statusTop]}
         >
@@ -96,12 +98,13 @@ const useStyles = themedStyles((palette) => ({
     ...glassSurface(palette),
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: space.x1,
-    paddingTop: space.x3,
+    paddingTop: space.x6,
+    paddingBottom: space.x2,
     borderRadius: radius.medium,
   },
-  name: { maxWidth: '100%', marginTop: 6 },
+  // Fills the height under the icon, so that a row's icons align when only some names wrap.
+  labels: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   status: {
     position: 'absolute',
     left: 10,

@@ -53,6 +53,15 @@ test('Favorites explains itself while it is empty', async () => {
   expect(screen.getByText('Tap the heart on any sound to keep it here.')).toBeOnTheScreen();
 });
 
+test('search results of several kinds have no section headings', async () => {
+  await renderApp();
+  await pressButton('Search');
+  fireEvent.changeText(screen.getByLabelText('Search sounds'), 'drips');
+  expect(screen.getByLabelText('Gutter Drips')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cave Drips')).toBeOnTheScreen();
+  expect(screen.queryByText('Water')).toBeNull();
+});
+
 test('a search with no match has its own empty state', async () => {
   await renderApp();
   await pressButton('Search');
