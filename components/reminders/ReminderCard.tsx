@@ -70,7 +70,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
             {hasNextFiring ? t('reminders.editor.once') : days}
           </AppText>
         )}
-        <AppText variant="detail" tone="quiet">
+        <AppText variant="detail" tone={isEnabled && !hasNextFiring ? 'caution' : 'quiet'}>
           {status}
         </AppText>
       </Tappable>

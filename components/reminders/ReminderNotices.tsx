@@ -53,7 +53,7 @@ function Hint({ icon, text }: { icon: IconName; text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: space.x2 },
+  notices: { gap: space.x3 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: space.x3, paddingHorizontal: space.x1 },
   hintText: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
@@ -8,6 +8,9 @@ import type { Region } from '@/ports/device';
 import { formatWeekday, getOrderedWeekdays } from '@/services/reminders/formatting';
 import { space } from '@/theme';
 import { WEEKDAYS } from '@/types/reminder';
+
+/** At 100% text. */
+const MIN_CHIP_WIDTH = 60;
 
 interface Props extends FieldProps {
   /** ISO weekdays in ascending order. */
@@ -20,6 +23,7 @@ interface Props extends FieldProps {
 export function WeekdayField({ value, region, onChange, ...field }: Props): ReactElement {
   const { t } = useTranslation();
   const isDaily = value.length === WEEKDAYS.length;
+  const chipStyle = [styles.chip, { minWidth: MIN_CHIP_WIDTH * useWindowDimensions().fontScale }];
 
   function toggleWeekday(weekday: number): void {
     if (value.includes(weekday)) onChange(value.filter((other) => other !== weekday));
@@ -36,14 +40,14 @@ export function WeekdayField({ value, region, onChange, ...field }: Props): Reac
             aria-label={formatWeekday(weekday, 'long', region)}
             selected={value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            style={styles.chip}
+            style={chipStyle}
           />
         ))}
         <Chip
           label={t('reminders.editor.daily')}
           selected={isDaily}
           onPress={() => onChange(isDaily ? [] : WEEKDAYS)}
-          style={styles.chip}
+          style={chipStyle}
         />
       </View>
     </FieldFrame>
@@ -52,5 +56,5 @@ export function WeekdayField({ value, region, onChange, ...field }: Props): Reac
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.x2 },
-  chip: { flexGrow: 1, minWidth: '22%' },
+  chip: { flexGrow: 1, flexBasis: '22%' },
 });

@@ -21,7 +21,7 @@ interface Props extends ControlProps {
   /** A `tab` belongs in a view with the role `tablist`, and a `radio` in a `radiogroup`. */
   role?: 'checkbox' | 'radio' | 'tab';
   icon?: IconName;
-  /** The accent, unless given. */
+  /** Colors the icon and the selected state. Without it, a selected chip has the accent fill. */
   tint?: string;
 }
 
@@ -37,14 +37,19 @@ export function Chip({
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const color = tint ?? palette.accent;
+  const selectedStyle = tint
+    ? { backgroundColor: wash(tint), borderColor: tint }
+    : { backgroundColor: palette.accentFill, borderColor: palette.accentFill };
+  const tone = selected && !tint ? 'onFill' : 'text';
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
 
   return (
     <Tappable role={role} aria-label={label} {...state} {...rest} style={[styles.target, style]}>
-      <View style={[styles.chip, selected && { backgroundColor: wash(color), borderColor: color }]}>
-        {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="label">{label}</AppText>
+      <View style={[styles.chip, selected && selectedStyle]}>
+        {icon && <Icon name={icon} size={18} color={tint ?? palette[tone]} />}
+        <AppText variant="label" tone={tone}>
+          {label}
+        </AppText>
       </View>
     </Tappable>
   );
