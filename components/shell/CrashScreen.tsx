@@ -2,10 +2,10 @@ import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PillButton } from '@/components/ui/PillButton';
-import { Screen } from '@/components/ui/Screen';
 import { useRecovery } from '@/hooks/useRecovery';
+
+import { FailureScreen } from './FailureScreen';
 
 /** Takes the place of a screen or sheet that threw. The sound plays on, so Pause stays in reach. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
@@ -19,13 +19,11 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   }
 
   return (
-    <Screen scrolls title={t('shell.name')}>
-      <EmptyState icon="home-alert" title={t('shell.crash.title')} message={t('shell.crash.body')}>
-        <PillButton label={t('shell.toLibrary')} onPress={startOver} />
-        {isSounding && (
-          <PillButton variant="glass" icon="pause" label={t('common.pause')} onPress={pause} />
-        )}
-      </EmptyState>
-    </Screen>
+    <FailureScreen icon="home-alert" title={t('shell.crash.title')} message={t('shell.crash.body')}>
+      <PillButton label={t('shell.toLibrary')} onPress={startOver} />
+      {isSounding && (
+        <PillButton variant="glass" icon="pause" label={t('common.pause')} onPress={pause} />
+      )}
+    </FailureScreen>
   );
 }
