@@ -2,7 +2,7 @@ import type { Frames, Seconds } from '@/types/units';
 
 // The part of Web Audio that the engine uses, and that phones, browsers and Node all have.
 
-/** Decoded audio at `SAMPLE_RATE`. */
+/** Decoded audio, at `SAMPLE_RATE` unless `decode` was given another rate. */
 export interface Samples {
   readonly length: Frames;
   readonly numberOfChannels: number;

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Frames, Seconds } from '@/types/units';
+import type { Frames, Hertz, Seconds } from '@/types/units';
 
 import type { AudioGraph, GraphNode, Samples } from './audioGraph';
 
@@ -42,7 +42,8 @@ export interface Stage {
   /** How far ahead lanes must be filled to outlast the longest wait for a beat. */
   lookaheadSec: Seconds;
   loop(samples: Samples, to: GraphNode, at: Seconds, offset: Seconds): Source;
-  createLane(to: GraphNode): Lane;
+  /** Every buffer added to the lane must have `sampleRate`. */
+  createLane(to: GraphNode, sampleRate: Hertz): Lane;
   openStream(request: StreamRequest, to: GraphNode): Stream;
 }
 
@@ -59,7 +60,7 @@ export interface StageListener {
 
 /** The operations that need no open stage and produce no output. */
 export interface AudioDecoder {
-  decode(file: AudioFile): Promise<Samples>;
+  decode(file: AudioFile, sampleRate?: Hertz): Promise<Samples>;
   /** Does not decode `file`. Rejects if this platform cannot play it. */
   readDuration(file: OwnFile): Promise<Seconds>;
   /** Allocates a silent stereo buffer. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Frames, Seconds } from './units';
+import type { Frames, Hertz, Seconds } from './units';
 
 /** What a sound physically is, in the order that the Library shows. */
 export const CATEGORIES = [
@@ -40,12 +40,19 @@ export interface Gap {
   maxSec: Seconds;
 }
 
+/** Recognizable events, played in shuffled order. */
+export interface TakeFiles {
+  clips: Clip[];
+  gap: Gap;
+  /** The sample rate to decode `clips` at. It is lower for takes without treble, to save memory. */
+  decodeRate: Hertz;
+}
+
 /** What `npm run sounds:render` records about one sound's files. */
 export interface SoundFiles {
   /** The steady part. `opening` copies the first seconds of `loop`, and decodes at once. */
   bed: { loop: Clip; opening: Clip } | null;
-  /** Recognisable events, played in shuffled order. */
-  takes: { clips: Clip[]; gap: Gap } | null;
+  takes: TakeFiles | null;
   /** Third-octave levels from 40 Hz to 16 kHz, in dB below the loudest band. */
   spectrum: number[];
 }

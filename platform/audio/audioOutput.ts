@@ -11,12 +11,11 @@ import { createPhoneStreams } from './phoneStreams';
 export function createAudioOutput(): AudioOutput {
   const streams = createPhoneStreams();
   return {
-    async decode(file) {
-      if ('localPath' in file)
-        return decodeAudioData(getAudioFile(file.localPath).uri, SAMPLE_RATE);
+    async decode(file, sampleRate = SAMPLE_RATE) {
+      if ('localPath' in file) return decodeAudioData(getAudioFile(file.localPath).uri, sampleRate);
       // This gives a file. The library would carry an Android resource through JavaScript as base64.
       const { localUri, uri } = await bundledAsset(file.assetPath).downloadAsync();
-      return decodeAudioData(localUri ?? uri, SAMPLE_RATE);
+      return decodeAudioData(localUri ?? uri, sampleRate);
     },
     readDuration: ({ localPath }) => getAudioDuration(getAudioFile(localPath).uri),
     createSamples: (length) =>

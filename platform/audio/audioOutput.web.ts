@@ -1,5 +1,5 @@
 import type { AudioOutput } from '@/ports/audioOutput';
-import { SAMPLE_RATE } from '@/types/units';
+import { type Hertz, SAMPLE_RATE } from '@/types/units';
 
 import { readBlob } from '../files/blobStore';
 import { bundledAsset } from './bundledAsset';
@@ -11,16 +11,16 @@ export function createAudioOutput(): AudioOutput {
   // `mediaDevices` is undefined on an insecure origin.
   void navigator.mediaDevices?.enumerateDevices();
 
-  // An offline context decodes at our rate, and has no way to the speaker.
-  let decoder: OfflineAudioContext | undefined;
+  // An offline context decodes to its own sample rate, and has no output device.
+  const decodersByRate: Record<Hertz, OfflineAudioContext> = {};
 
   return {
-    async decode(file) {
+    async decode(file, sampleRate = SAMPLE_RATE) {
       const body = await ('localPath' in file
         ? readBlob(file.localPath)
         : fetch(bundledAsset(file.assetPath).uri));
-      decoder ??= new OfflineAudioContext(2, 1, SAMPLE_RATE);
-      return decoder.decodeAudioData(await body.arrayBuffer());
+      decodersByRate[sampleRate] ??= new OfflineAudioContext(2, 1, sampleRate);
+      return decodersByRate[sampleRate].decodeAudioData(await body.arrayBuffer());
     },
     async readDuration({ localPath }) {
       const element = new Audio();

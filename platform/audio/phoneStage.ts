@@ -9,7 +9,7 @@ import { BEAT_SEC, type OpenStage, type StageListener } from '@/ports/audioOutpu
 import { SAMPLE_RATE, type Seconds } from '@/types/units';
 
 import type { PhoneStreams } from './phoneStreams';
-import { queueLanes } from './queueLane';
+import { createLaneFactory } from './queueLane';
 
 /** Short, because the queue holds a copy of every take in it. */
 const LOOKAHEAD_SEC: Seconds = 5;
@@ -54,7 +54,7 @@ export function openPhoneStage(
   return {
     graph: context,
     lookaheadSec: LOOKAHEAD_SEC,
-    createLane: queueLanes(context),
+    createLane: createLaneFactory(context),
     openStream: (request, to: AudioNode) => streams.openStream(context, request, to),
     loop(buffer: AudioBuffer, to: AudioNode, at, offset) {
       const source = startLoop(buffer, to, at, offset);

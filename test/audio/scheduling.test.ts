@@ -4,6 +4,9 @@ import { decodeAs, launchOffline, PLATFORMS } from '@/test/support/renderOffline
 import { during, peak } from '@/test/support/samples';
 import { SAMPLE_RATE } from '@/types/units';
 
+/** At 48, 24 and 12 kHz. */
+const SOUND_ID_PER_DECODE_RATE = ['songbird', 'owl', 'rolling-thunder'];
+
 const steady = decodeAs(() => 0.25);
 
 /** The length of each silence that has sound on both sides. */
@@ -32,16 +35,19 @@ test('the phone’s queue and the browser’s one-shots carry out the same plan'
 });
 
 describe.each(PLATFORMS)('on the %s', (platform) => {
-  test('check 7: Spaced 5–5 leaves 5 s between one take’s end and the next one’s start', async () => {
-    const phone = await launchOffline(platform, steady);
-    phone.clock.areTimersStopped = true;
-    await phone.playLayers(aLayer('owl', { mode: 'spaced', spacingMinSec: 5, spacingMaxSec: 5 }));
-    await phone.pass(60);
+  test.each(SOUND_ID_PER_DECODE_RATE)(
+    'check 7: Spaced 5–5 leaves 5 s between takes of %s',
+    async (id) => {
+      const phone = await launchOffline(platform, steady);
+      phone.clock.areTimersStopped = true;
+      await phone.playLayers(aLayer(id, { mode: 'spaced', spacingMinSec: 5, spacingMaxSec: 5 }));
+      await phone.pass(60);
 
-    const gaps = silences((await phone.audioOutput.render())[0]);
-    expect(gaps.length).toBeGreaterThan(2);
-    expect(gaps).toEqual(gaps.map(() => expect.closeTo(5, 2)));
-  });
+      const gaps = silences((await phone.audioOutput.render())[0]);
+      expect(gaps.length).toBeGreaterThan(2);
+      expect(gaps).toEqual(gaps.map(() => expect.closeTo(5, 2)));
+    },
+  );
 
   test('a bed takes over from its opening, and loops, without losing a frame', async () => {
     const { frames } = SOUND_FILES['white-noise'].bed.loop;

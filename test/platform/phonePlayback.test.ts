@@ -3,6 +3,7 @@ import { createAudioSession } from '@/platform/session/audioSession';
 import { SimulatedContext } from '@/test/doubles/audioContext/standard';
 import { newPhone } from '@/test/doubles/audioSystem';
 import { launchPhone } from '@/test/support/phone';
+import { UNLOCKED } from '@/test/support/records';
 
 const mockDecoded = [];
 jest.mock('react-native-audio-api', () => ({
@@ -42,6 +43,13 @@ beforeEach(async () => {
 test('a bundled sound is decoded from a file, at the context’s rate', () => {
   expect(mockDecoded[0]).toEqual(['file:///cache/white-noise/opening.ogg', 48_000]);
   expect([states(), system.holdsAudio]).toEqual([['running'], true]);
+});
+
+test('takes without treble are decoded at their reduced sample rate', async () => {
+  phone.stores.entitlement.setState(UNLOCKED);
+  await phone.play('rolling-thunder');
+  await phone.pass(1);
+  expect(mockDecoded).toContainEqual(['file:///cache/rolling-thunder/take-1.ogg', 12_000]);
 });
 
 test('a chime that only ducks: playback goes on', async () => {

@@ -1,4 +1,4 @@
-import { FRAMES_BY_PATH } from '@/test/standIns/audioOutput';
+import { countDecodedFrames } from '@/test/standIns/audioOutput';
 import { aLayer } from '@/test/support/records';
 import { launchOffline, PLATFORMS } from '@/test/support/renderOffline';
 import { SAMPLE_RATE } from '@/types/units';
@@ -12,9 +12,9 @@ const LAYERS = [
   aLayer('gutter-drips', spaced(0, 0)),
 ];
 
-async function decodeLengthOnly({ assetPath }) {
-  const length = FRAMES_BY_PATH.get(assetPath);
-  return { sound: assetPath.split('/')[0], length, duration: length / SAMPLE_RATE };
+async function decodeLengthOnly({ assetPath }, sampleRate = SAMPLE_RATE) {
+  const length = countDecodedFrames(assetPath, sampleRate);
+  return { sound: assetPath.split('/')[0], length, duration: length / sampleRate };
 }
 
 function census({ audioOutput, clock }) {

@@ -1,5 +1,6 @@
 import { CATALOGUE } from '@/data/catalogue';
 import { readClip } from '@/tools/sounds/bounce/decodeClip';
+import { chooseDecodeRate } from '@/tools/sounds/pipeline/decodeRate';
 import { brokenLimits } from '@/tools/sounds/pipeline/limits';
 import { renderAtMeanPace } from '@/tools/sounds/pipeline/perform';
 import { BAND_CENTERS, bandLevels } from '@/tools/sounds/pipeline/spectrum';
@@ -76,6 +77,10 @@ describe.each(CATALOGUE)('$id', (sound) => {
   if (takes) {
     test('has takes that start and end in silence', () => {
       expect(audio.takes.clips.flatMap(takeFaults)).toEqual([]);
+    });
+
+    test('lists the lowest sample rate that reproduces its takes', () => {
+      expect(takes.decodeRate).toBe(chooseDecodeRate(audio.takes.clips));
     });
   }
 });

@@ -5,7 +5,10 @@ const CLIPS = CATALOGUE.flatMap(({ bed, takes }) => [
   ...Object.values(bed ?? {}),
   ...(takes?.clips ?? []),
 ]);
-export const FRAMES_BY_PATH = new Map(CLIPS.map(({ assetPath, frames }) => [assetPath, frames]));
+const FRAMES_BY_PATH = new Map(CLIPS.map(({ assetPath, frames }) => [assetPath, frames]));
+
+export const countDecodedFrames = (assetPath, sampleRate) =>
+  Math.ceil((FRAMES_BY_PATH.get(assetPath) * sampleRate) / SAMPLE_RATE);
 
 const ignore = () => {};
 const param = () => ({
@@ -37,11 +40,11 @@ export function createTestOutput() {
     /** Awaited by each decode, to make it slow or make it fail. */
     beforeDecode: async (_file) => {},
 
-    async decode(file) {
+    async decode(file, sampleRate = SAMPLE_RATE) {
       await output.beforeDecode(file);
       if (file.localPath) return createOwnSamples(file.localPath);
       const sound = file.assetPath.split('/')[0];
-      return { sound, length: FRAMES_BY_PATH.get(file.assetPath) ?? SAMPLE_RATE };
+      return { sound, length: countDecodedFrames(file.assetPath, sampleRate) };
     },
 
     /** The duration of every user file. */

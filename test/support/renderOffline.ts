@@ -2,8 +2,9 @@ import { openPhoneStage } from '@/platform/audio/phoneStage';
 import { openWebStage } from '@/platform/audio/webStage';
 import { renderStretch } from '@/test/doubles/audioContext/render';
 import { SimulatedContext } from '@/test/doubles/audioContext/standard';
-import { FRAMES_BY_PATH } from '@/test/standIns/audioOutput';
+import { countDecodedFrames } from '@/test/standIns/audioOutput';
 import { toAudioBuffer } from '@/tools/sounds/bounce/decodeClip';
+import { SAMPLE_RATE } from '@/types/units';
 
 import { launchPhone } from './phone';
 import { aMix, UNLOCKED } from './records';
@@ -56,9 +57,10 @@ export async function launchOffline(platform, decode) {
 /** A `decode` that fills every clip, at its real length, with a known signal. */
 export const decodeAs =
   (sampleAt) =>
-  async ({ assetPath }) => {
-    const channel = new Float32Array(FRAMES_BY_PATH.get(assetPath));
+  async ({ assetPath }, sampleRate = SAMPLE_RATE) => {
+    const channel = new Float32Array(countDecodedFrames(assetPath, sampleRate));
     return toAudioBuffer(
       [0, 1].map((side) => channel.map((_, frame) => sampleAt(frame, side, assetPath))),
+      sampleRate,
     );
   };

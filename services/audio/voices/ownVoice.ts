@@ -20,7 +20,7 @@ import { decodeOwnFile } from '../decodeOwnFile';
 import { soonest } from '../soonest';
 import { alreadyLoaded } from './backlog';
 import { createStreamVoice } from './streamVoice';
-import { takesVoice } from './takesVoice';
+import { createTakesVoice } from './takesVoice';
 import type { Voice } from './voice';
 
 type TimeListener = (time: Seconds) => void;
@@ -57,8 +57,9 @@ export function createOwnVoiceLoader(decoder: AudioDecoder, chance: Chance): Own
     fadeEdges(channels);
     const take = createStereoSamples(channels, channels[0].length);
     const durations = [take.length / SAMPLE_RATE];
-    return takesVoice(
-      { deliveries: [alreadyLoaded(take)], durations, gap, first: 0, delaySec: 0 },
+    const deliveries = [alreadyLoaded(take)];
+    return createTakesVoice(
+      { deliveries, sampleRate: SAMPLE_RATE, durations, gap, first: 0, delaySec: 0 },
       chance.fraction,
     );
   }

@@ -1,6 +1,6 @@
 import type { Samples } from '@/ports/audioGraph';
 import { laneCount, planTakes, type TakePool } from '@/rules/takePlan';
-import type { Seconds } from '@/types/units';
+import type { Hertz, Seconds } from '@/types/units';
 
 import { soonest } from '../soonest';
 import type { Delivery } from './backlog';
@@ -8,14 +8,17 @@ import type { Voice } from './voice';
 
 interface Takes extends TakePool {
   deliveries: Delivery[];
+  sampleRate: Hertz;
   /** The wait before the first take. */
   delaySec: Seconds;
 }
 
-/** Carries out a plan of takes, keeping the stage's lanes filled ahead of the audio clock. */
-export function takesVoice(takes: Takes, fraction: () => number): Voice {
+/** Schedules a plan of takes, keeping the stage's lanes filled ahead of the audio clock. */
+export function createTakesVoice(takes: Takes, fraction: () => number): Voice {
   return (stage, outlet) => {
-    const lanes = Array.from({ length: laneCount(takes.gap) }, () => stage.createLane(outlet.node));
+    const lanes = Array.from({ length: laneCount(takes.gap) }, () =>
+      stage.createLane(outlet.node, takes.sampleRate),
+    );
     const loaded = new Map<number, Samples>();
     const plan = planTakes(takes, fraction);
     let cue = plan.next().value;

@@ -22,6 +22,7 @@ class PhoneSource extends SimulatedSource {
 /** Plays its buffers back to back. It takes no times, and one that has run dry plays at once. */
 class QueueSource extends SimulatedNode {
   queued = [];
+  playbackRate = { value: 1 };
 
   start(_when, offset = -1) {
     if (offset < 0) throw new RangeError('offset must be a finite non-negative number');
@@ -32,7 +33,9 @@ class QueueSource extends SimulatedNode {
     const now = this.context.currentTime;
     this.queued = this.queued.filter(({ until }) => until > now);
     const at = this.queued.at(-1)?.until ?? now;
-    const play = { node: this, buffer, at, until: at + buffer.duration, offset: 0 };
+    // The library ignores `buffer.sampleRate`.
+    const duration = buffer.length / (SAMPLE_RATE * this.playbackRate.value);
+    const play = { node: this, buffer, at, until: at + duration, offset: 0 };
     this.queued.push(play);
     if (this.isStarted && !buffer.isSilence) this.context.plays.push(play);
   }

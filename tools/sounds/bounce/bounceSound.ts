@@ -24,8 +24,8 @@ export async function bounceSound(sound: Sound, seconds: Seconds): Promise<Stere
   const random = new Random(sound.id);
   const decodes: Promise<AudioBuffer>[] = [];
   const load = createBundledLoader(
-    (clip) => {
-      const decoded = decodeClip(clip);
+    (clip, sampleRate) => {
+      const decoded = decodeClip(clip, sampleRate);
       decodes.push(decoded);
       return decoded;
     },

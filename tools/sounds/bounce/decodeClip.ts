@@ -3,17 +3,18 @@ import path from 'node:path';
 
 import { AudioBuffer } from 'node-web-audio-api';
 
-import { SAMPLE_RATE } from '@/types/units';
+import { type Hertz, SAMPLE_RATE } from '@/types/units';
 
-import type { Stereo } from '../kit/signal';
+import { eachChannel, type Stereo } from '../kit/signal';
 import { SOUNDS_DIRECTORY } from '../paths';
+import { decimateSignal } from '../pipeline/decodeRate';
 import { decodeVorbis } from '../pipeline/vorbis';
 
-export function toAudioBuffer(sound: Stereo): AudioBuffer {
+export function toAudioBuffer(sound: Stereo, sampleRate: Hertz = SAMPLE_RATE): AudioBuffer {
   const buffer = new AudioBuffer({
     length: sound[0].length,
     numberOfChannels: 2,
-    sampleRate: SAMPLE_RATE,
+    sampleRate,
   });
   sound.forEach((channel, side) => buffer.copyToChannel(new Float32Array(channel), side));
   return buffer;
@@ -23,6 +24,10 @@ export async function readClip({ assetPath }: { assetPath: string }): Promise<St
   return decodeVorbis(await readFile(path.join(SOUNDS_DIRECTORY, assetPath)));
 }
 
-export async function decodeClip(clip: { assetPath: string }): Promise<AudioBuffer> {
-  return toAudioBuffer(await readClip(clip));
+export async function decodeClip(
+  clip: { assetPath: string },
+  sampleRate: Hertz = SAMPLE_RATE,
+): Promise<AudioBuffer> {
+  const sound = eachChannel(await readClip(clip), (channel) => decimateSignal(channel, sampleRate));
+  return toAudioBuffer(sound, sampleRate);
 }

@@ -3,35 +3,42 @@ import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
-import type { Category, Clip, SoundFiles } from '@/types/sound';
+import type { Category, Clip, SoundFiles, TakeFiles } from '@/types/sound';
 
+import { chooseDecodeRate } from './decodeRate';
 import { asDecoded, type EncodedClip, type EncodedSound } from './encode';
 import { renderAtMeanPace } from './perform';
 import { bandLevels } from './spectrum';
 
-/** Replaces a sound's folder of audio files, and describes what it wrote. */
+/** Replaces the audio files of sound `id`, and returns their manifest. */
 export async function writeAudio(
-  folder: string,
+  directory: string,
   id: string,
   sound: EncodedSound,
 ): Promise<SoundFiles> {
-  await rm(path.join(folder, id), { recursive: true, force: true });
-  await mkdir(path.join(folder, id));
+  await rm(path.join(directory, id), { recursive: true, force: true });
+  await mkdir(path.join(directory, id));
 
-  async function write(name: string, { file, decoded }: EncodedClip): Promise<Clip> {
+  async function writeClip(name: string, { file, decoded }: EncodedClip): Promise<Clip> {
     const assetPath = `${id}/${name}.ogg`;
-    await writeFile(path.join(folder, assetPath), file);
+    await writeFile(path.join(directory, assetPath), file);
     return { assetPath, frames: decoded[0].length };
   }
-  const writeTakes = (clips: EncodedClip[]): Promise<Clip[]> =>
-    Promise.all(clips.map((clip, index) => write(`take-${index + 1}`, clip)));
+
+  async function writeTakes({ clips, gap }: Required<EncodedSound>['takes']): Promise<TakeFiles> {
+    return {
+      clips: await Promise.all(clips.map((clip, index) => writeClip(`take-${index + 1}`, clip))),
+      gap,
+      decodeRate: chooseDecodeRate(clips.map((clip) => clip.decoded)),
+    };
+  }
 
   const { bed, takes } = sound;
   return {
     bed: bed
-      ? { loop: await write('bed', bed.loop), opening: await write('opening', bed.opening) }
+      ? { loop: await writeClip('bed', bed.loop), opening: await writeClip('opening', bed.opening) }
       : null,
-    takes: takes ? { clips: await writeTakes(takes.clips), gap: takes.gap } : null,
+    takes: takes ? await writeTakes(takes) : null,
     spectrum: bandLevels(renderAtMeanPace(asDecoded(sound))).map((level) =>
       Number(level.toFixed(1)),
     ),
