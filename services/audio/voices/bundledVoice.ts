@@ -1,5 +1,5 @@
 import { between } from '@/rules/numbers';
-import type { Clip, Gap, SoundFiles, TakeFiles } from '@/types/sound';
+import type { Gap, SoundFiles, TakeFiles } from '@/types/sound';
 import { SAMPLE_RATE } from '@/types/units';
 
 import { alreadyLoaded, createBacklog, type DecodeClip } from './backlog';
