@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CoveredBySheetContext } from '@/components/ui/coveredBySheet';
+import { useApp } from '@/hooks/useApp';
 import { useTopSheet } from '@/hooks/useSheets';
+import { topSheet } from '@/stores/sheets';
 import { usePalette } from '@/theme';
 
 import { Dock } from './Dock';
@@ -25,9 +28,12 @@ export function ScreenStack(): ReactElement {
 /** Hidden from screen readers while a sheet is open, since TalkBack reads past a modal dialog. */
 function BehindSheets({ children }: { children: ReactNode }): ReactElement {
   const isCovered = useTopSheet() !== undefined;
+  const { sheets } = useApp().stores;
+  const hasOpenSheet = useCallback(() => topSheet(sheets.getState().stack) !== undefined, [sheets]);
+
   return (
     <View role="main" aria-hidden={isCovered} collapsable={false} style={styles.fill}>
-      {children}
+      <CoveredBySheetContext value={hasOpenSheet}>{children}</CoveredBySheetContext>
     </View>
   );
 }

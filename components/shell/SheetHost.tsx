@@ -26,6 +26,7 @@ import { TargetPickerSheet } from '@/components/reminders/TargetPickerSheet';
 import { UsageCountsSheet } from '@/components/settings/UsageCountsSheet';
 import { SyncOfferSheet } from '@/components/sync/SyncOfferSheet';
 import { SleepTimerSheet } from '@/components/timer/SleepTimerSheet';
+import { CoveredBySheetContext } from '@/components/ui/coveredBySheet';
 import { SheetSlotContext } from '@/components/ui/SheetSlot';
 import { UnlockSheet } from '@/components/unlock/UnlockSheet';
 import { useApp } from '@/hooks/useApp';
@@ -109,7 +110,9 @@ export function SheetHost(): ReactElement[] {
         onClosed: () => forget(id),
       }}
     >
-      {sheetFor(request)}
+      <CoveredBySheetContext value={() => id !== top?.id}>
+        {sheetFor(request)}
+      </CoveredBySheetContext>
     </SheetSlotContext>
   ));
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 
 import { STARTER_MIX } from '@/data/starterMix';
+import { draftOfMix } from '@/rules/drafts';
 import { createOwnSound } from '@/stores/library';
 import { LINK_URL, previewFile } from '@/test/support/ownAudio';
 import { aUserSound } from '@/test/support/records';
@@ -69,4 +70,16 @@ test('a typed link survives Back', async () => {
   expect(phone.openSheets()).toEqual([]);
   await openSheet({ name: 'link' });
   expect(screen.getByLabelText('Link URL')).toHaveDisplayValue(LINK_URL);
+});
+
+test.each([
+  ['the mini bar', 0],
+  ['Now Playing', 1],
+])('Play in %s ignores a key press while a sheet covers it', async (_location, index) => {
+  await acting(() => phone.services.draft.replace(draftOfMix(STARTER_MIX)));
+  await openSheet({ name: 'nowPlaying' });
+  await openSheet({ name: 'sleepTimer' });
+  const playButton = screen.getAllByLabelText('Play', { includeHiddenElements: true })[index];
+  await acting(() => fireEvent.press(playButton));
+  expect(phone.audioOutput.stages.size).toBe(0);
 });
