@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   name: { flex: 1, minWidth: 0 },
   value: { fontVariant: ['tabular-nums'] },
   // The touch target is much taller than the track, so it may overlap the heading.
-  slider: { marginTop: -space.x2 },
+  // The focus ring is inset to clear that text.
+  slider: { marginTop: -space.x2, outlineOffset: -space.x2 },
 });

@@ -60,6 +60,8 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.sheet,
+    // Below the card's inset focus ring.
+    zIndex: -1,
   },
   status: {
     position: 'absolute',

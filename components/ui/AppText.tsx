@@ -18,10 +18,12 @@ export function AppText({
   ...rest
 }: Props): ReactElement {
   const palette = usePalette();
+  // A heading takes the keyboard focus when a control in its section disappears.
+  const focusRing = rest.role === 'heading' && { outlineColor: palette.accent, outlineOffset: 2 };
   return (
     <Text
       {...rest}
-      style={[textStyles[variant], { color: palette[tone], textAlign: align }, style]}
+      style={[textStyles[variant], { color: palette[tone], textAlign: align }, focusRing, style]}
     />
   );
 }
