@@ -14,8 +14,8 @@ import type { SoundRef } from '@/types/sound';
 export interface Playback {
   playSound(tap: Tap, ref: SoundRef): Promise<void>;
   playMix(tap: Tap, mix: Mix): Promise<void>;
-  /** Plays the draft. */
-  resume(tap: Tap): Promise<void>;
+  /** Plays the draft. `onPlaying` is called once it plays, also if a download prompt came first. */
+  resume(tap: Tap, onPlaying?: () => void): Promise<void>;
   /** Plays a source without the link sounds that are not on this device, once that was asked. */
   playWhatIsHere(tap: Tap, source: Draft): Promise<void>;
   pause(): void;
@@ -29,8 +29,10 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
   const { drafts, library, master, playback, sheets } = core.stores;
   const draft = (): Draft => drafts.getState().current;
   const solo = (ref: SoundRef): Draft => draftOfLayer(soloLayer(chance.uuid(), ref));
-  /** Link sounds that the listener went on without, so that Play after a pause asks no more. */
-  let goneWithout = new Set<string>();
+  /** The link sounds that the user chose to play without. `resume` does not prompt for them again. */
+  let skippedLinkIds = new Set<string>();
+  /** The `onPlaying` of the latest request, kept across its download prompt. */
+  let pendingOnPlaying: (() => void) | undefined;
 
   function selectLayers(
     availability: LibrarySound['availability'],
@@ -52,22 +54,31 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
     if (parts.length === 0) {
       return say(t(source.layers.length === 0 ? 'player.emptyMix' : 'player.nothingHere'));
     }
-    goneWithout = new Set(selectLayers('downloadable', source).map(({ sound }) => sound.ref.id));
-    const adopt = source === draft() ? undefined : () => editor.replace(source);
-    await speaker.startPlayback(tap, 'main', parts, adopt);
+    skippedLinkIds = new Set(selectLayers('downloadable', source).map(({ sound }) => sound.ref.id));
+    const replaceDraft = source === draft() ? undefined : () => editor.replace(source);
+    const onPlaying = pendingOnPlaying;
+    await speaker.startPlayback(tap, 'main', parts, replaceDraft);
+    if (isPlaying(playback.getState())) onPlaying?.();
   }
 
-  async function play(tap: Tap, source: Draft, answered = new Set<string>()): Promise<void> {
+  async function playSource(
+    tap: Tap,
+    source: Draft,
+    skippedIds = new Set<string>(),
+    onPlaying?: () => void,
+  ): Promise<void> {
+    pendingOnPlaying = onPlaying;
     const { open } = sheets.getState();
-    const absent = selectLayers('downloadable', source);
+    const missingLinks = selectLayers('downloadable', source);
     if (selectLayers('locked', source).length > 0) open({ name: 'unlock' });
-    else if (absent.every(({ sound }) => answered.has(sound.ref.id)))
+    else if (missingLinks.every(({ sound }) => skippedIds.has(sound.ref.id)))
       await playWhatIsHere(tap, source);
     else open({ name: 'missingLinks', draft: source });
   }
 
-  async function resume(tap: Tap): Promise<void> {
-    if (!isPlaying(playback.getState())) await play(tap, draft(), goneWithout);
+  async function resume(tap: Tap, onPlaying?: () => void): Promise<void> {
+    if (isPlaying(playback.getState())) onPlaying?.();
+    else await playSource(tap, draft(), skippedLinkIds, onPlaying);
   }
 
   return {
@@ -75,11 +86,11 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
     playWhatIsHere,
     playSound(tap, ref) {
       const isOn = isPlaying(playback.getState()) && isSoloOf(draft(), ref);
-      return isOn ? Promise.resolve() : play(tap, solo(ref));
+      return isOn ? Promise.resolve() : playSource(tap, solo(ref));
     },
     playMix(tap, mix) {
       const isOn = isPlaying(playback.getState()) && draft().mixId === mix.id;
-      return isOn ? Promise.resolve() : play(tap, draftOfMix(mix));
+      return isOn ? Promise.resolve() : playSource(tap, draftOfMix(mix));
     },
     pause: () => speaker.stop('listener'),
     warm: (ref) => selectLayers('ready', solo(ref)).forEach(speaker.warm),

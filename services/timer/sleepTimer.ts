@@ -59,8 +59,8 @@ export function createSleepTimer(
   return {
     set,
     async playAndSet(tap, choice) {
-      await playback.resume(tap);
-      set(choice);
+      timerChoice.setState(choice);
+      await playback.resume(tap, () => run(choice));
     },
     extend: () => run({ ...timerChoice.getState(), mode: 'duration', minutes: EXTRA_MINUTES }),
     cancel() {

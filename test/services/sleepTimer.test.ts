@@ -1,4 +1,7 @@
+import { draftOfMix } from '@/rules/drafts';
+import { addMissingLink, createUserLayer } from '@/test/support/ownAudio';
 import { launchPhone } from '@/test/support/phone';
+import { aLayer, aMix } from '@/test/support/records';
 
 const minutes = (count) => ({ mode: 'duration', minutes: count, time: { hour: 7, minute: 0 } });
 
@@ -61,4 +64,23 @@ test('"Play and set timer" sets none if nothing could play', async () => {
   phone.audioSession.isRefusing = false;
   await phone.services.sleepTimer.playAndSet(phone.tap(), minutes(5));
   expect(secondsLeft()).toBe(300);
+});
+
+describe('when "Play and set timer" first asks about a missing link sound', () => {
+  beforeEach(async () => {
+    phone.services.playback.pause();
+    const layers = [aLayer('brook'), createUserLayer(addMissingLink(phone))];
+    phone.services.draft.replace(draftOfMix(aMix('Shared', layers)));
+    await phone.services.sleepTimer.playAndSet(phone.tap(), minutes(5));
+  });
+
+  test('the answer that starts the mix also sets the timer', async () => {
+    await phone.services.playback.playWhatIsHere(phone.tap(), phone.draft());
+    expect(timer().state).toBe('running');
+  });
+
+  test('a tap on another sound sets no timer', async () => {
+    await phone.play('owl');
+    expect(timer().state).toBe('idle');
+  });
 });
