@@ -1,3 +1,4 @@
+import { between } from '@/rules/numbers';
 import { SAMPLE_RATE, type Frames, type Hertz, type Seconds } from '@/types/units';
 
 import type { Random } from './random';
@@ -11,7 +12,7 @@ export type Points = readonly (readonly [at: number, value: number])[];
 /** Curves are read this often (every third of a millisecond), not at every sample. */
 export const CONTROL_FRAMES: Frames = 16;
 
-export const lerp = (from: number, to: number, share: number): number => from + (to - from) * share;
+export const lerp = between;
 
 /** An S-shaped rise from 0 to 1, level outside that range. */
 export function ease(share: number): number {

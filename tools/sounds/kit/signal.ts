@@ -1,4 +1,5 @@
-import { SAMPLE_RATE, type Frames, type Gain, type Seconds } from '@/types/units';
+import { countFrames } from '@/rules/own/samples';
+import { SAMPLE_RATE, type Gain, type Seconds } from '@/types/units';
 
 /** Samples at `SAMPLE_RATE`. Only functions whose names begin with `add` change their input. */
 export type Mono = Float32Array;
@@ -8,7 +9,7 @@ export type Meters = number;
 
 export const TAU = 2 * Math.PI;
 
-export const toFrames = (seconds: Seconds): Frames => Math.round(seconds * SAMPLE_RATE);
+export const toFrames = countFrames;
 export const durationOf = (signal: Mono): Seconds => signal.length / SAMPLE_RATE;
 export const fromDb = (level: Decibels): Gain => 10 ** (level / 20);
 export const toDb = (gain: Gain): Decibels => 20 * Math.log10(gain);
