@@ -1,4 +1,5 @@
 import type { Sound, SoundFiles } from '@/types/sound';
+import { SAMPLE_RATE } from '@/types/units';
 
 const MAX_TOTAL_FILE_BYTES = 40_000_000;
 const MAX_DECODED_BYTES = 24_000_000;
@@ -33,10 +34,16 @@ export function findEqualLengthBeds(sounds: Sound[]) {
     .map((sound) => sound.id);
 }
 
+function countDecodedBytes({ bed, takes }: SoundFiles) {
+  const bedFrames = bed ? bed.loop.frames + bed.opening.frames : 0;
+  const takeFrames =
+    takes?.clips.map((clip) => (clip.frames * takes.decodeRate) / SAMPLE_RATE) ?? [];
+  return BYTES_PER_FRAME * takeFrames.reduce((sum, frames) => sum + frames, bedFrames);
+}
+
 export function findSoundsOverMemoryBudget(sounds: Sound[]) {
-  const countFrames = (sound) => listClips(sound).reduce((sum, clip) => sum + clip.frames, 0);
   return sounds
-    .filter((sound) => countFrames(sound) * BYTES_PER_FRAME > MAX_DECODED_BYTES)
+    .filter((sound) => countDecodedBytes(sound) > MAX_DECODED_BYTES)
     .map((sound) => sound.id);
 }
 

@@ -4,7 +4,7 @@ import { diffuseNoise, spectrumThrough } from '@/tools/sounds/kit/noise';
 import { Random } from '@/tools/sounds/kit/random';
 import { eachChannel, fromDb, scale, scaleStereo } from '@/tools/sounds/kit/signal';
 import { gainToTarget } from '@/tools/sounds/pipeline/gain';
-import { brokenLimits } from '@/tools/sounds/pipeline/limits';
+import { findBrokenLimits } from '@/tools/sounds/pipeline/limits';
 import { masterRecipe } from '@/tools/sounds/pipeline/master';
 import { during } from '@/test/support/samples';
 import { SAMPLE_RATE } from '@/types/units';
@@ -192,27 +192,27 @@ describe('the slope check', () => {
 
 describe('the limits check', () => {
   test('accepts a 31 s bed with three takes', () => {
-    expect(brokenLimits({ bed, takes: { clips: [take, take, take], gap: GAP } })).toEqual([]);
+    expect(findBrokenLimits({ bed, takes: { clips: [take, take, take], gap: GAP } })).toEqual([]);
   });
 
   test('detects a bed under 31 s', () => {
-    expectFault(brokenLimits({ bed: sliceSound(bed, 0, 30.9) }), 'under 31 s');
+    expectFault(findBrokenLimits({ bed: sliceSound(bed, 0, 30.9) }), 'under 31 s');
   });
 
   test('detects a pool of two takes', () => {
-    expectFault(brokenLimits({ takes: { clips: [take, take], gap: GAP } }), 'under 3 takes');
+    expectFault(findBrokenLimits({ takes: { clips: [take, take], gap: GAP } }), 'under 3 takes');
   });
 
   test('detects a take over 30 s', () => {
-    expectFault(brokenLimits({ takes: { clips: [bed, take, take], gap: GAP } }), 'over 30 s');
+    expectFault(findBrokenLimits({ takes: { clips: [bed, take, take], gap: GAP } }), 'over 30 s');
   });
 
   test('detects a total duration over 58 s', () => {
     const clips = new Array(7).fill(take);
-    expectFault(brokenLimits({ bed, takes: { clips, gap: GAP } }), 'over 58');
+    expectFault(findBrokenLimits({ bed, takes: { clips, gap: GAP } }), 'over 58');
   });
 
   test('detects a peak over -3 dBTP', () => {
-    expectFault(brokenLimits({ bed: scaleStereo(bed, 4) }), 'peaks at');
+    expectFault(findBrokenLimits({ bed: scaleStereo(bed, 4) }), 'peaks at');
   });
 });

@@ -1,7 +1,7 @@
 import { CATALOGUE } from '@/data/catalogue';
 import { readClip } from '@/tools/sounds/bounce/decodeClip';
 import { chooseDecodeRate } from '@/tools/sounds/pipeline/decodeRate';
-import { brokenLimits } from '@/tools/sounds/pipeline/limits';
+import { findBrokenLimits } from '@/tools/sounds/pipeline/limits';
 import { renderAtMeanPace } from '@/tools/sounds/pipeline/perform';
 import { BAND_CENTERS, bandLevels } from '@/tools/sounds/pipeline/spectrum';
 
@@ -45,7 +45,7 @@ describe.each(CATALOGUE)('$id', (sound) => {
   });
 
   test('is within the limits on duration, take count and peak', () => {
-    expect(brokenLimits(audio)).toEqual([]);
+    expect(findBrokenLimits(audio)).toEqual([]);
   });
 
   test('is within the loudness window', () => {

@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from '@/types/sound';
 
 import { SOUNDS_DIRECTORY } from './paths';
 import { asDecoded, encodeSound } from './pipeline/encode';
-import { brokenLimits } from './pipeline/limits';
+import { findBrokenLimits } from './pipeline/limits';
 import { masterRecipe } from './pipeline/master';
 import { writeAudio, writeEntry } from './pipeline/publish';
 import type { Recipe } from './recipe';
@@ -15,7 +15,7 @@ function refuse(reason: string): void {
 
 async function renderSound(category: Category, recipe: Recipe): Promise<void> {
   const sound = await encodeSound(masterRecipe(recipe), recipe.quality);
-  const faults = brokenLimits(asDecoded(sound));
+  const faults = findBrokenLimits(asDecoded(sound));
   if (faults.length > 0) return refuse(`${recipe.id} was not written. ${faults.join(' ')}`);
   const files = await writeAudio(SOUNDS_DIRECTORY, recipe.id, sound);
   await writeEntry(SOUNDS_DIRECTORY, category, recipe.id, files);

@@ -1,7 +1,8 @@
 import type { Gap } from '@/types/sound';
-import type { Seconds } from '@/types/units';
+import type { Hertz, Seconds } from '@/types/units';
 
 import { eachChannel, toFrames, type Stereo } from '../kit/signal';
+import { chooseDecodeRate } from './decodeRate';
 import { amplify, gainToTarget } from './gain';
 import { jumpsAtSeam, turnLoop } from './loop';
 import type { SoundAudio } from './perform';
@@ -15,7 +16,7 @@ export interface EncodedClip {
 
 export interface EncodedSound {
   bed?: { loop: EncodedClip; opening: EncodedClip };
-  takes?: { clips: EncodedClip[]; gap: Gap };
+  takes?: { clips: EncodedClip[]; gap: Gap; decodeRate: Hertz };
 }
 
 const OPENING_SEC: Seconds = 4;
@@ -45,12 +46,9 @@ async function encodeTakes(
   { takes }: SoundAudio,
   quality?: number,
 ): Promise<EncodedSound['takes']> {
-  return (
-    takes && {
-      ...takes,
-      clips: await Promise.all(takes.clips.map((clip) => encodeClip(clip, quality))),
-    }
-  );
+  if (!takes) return undefined;
+  const clips = await Promise.all(takes.clips.map((clip) => encodeClip(clip, quality)));
+  return { clips, gap: takes.gap, decodeRate: chooseDecodeRate(clips.map((clip) => clip.decoded)) };
 }
 
 /** The samples that a player will get from a sound's files. */

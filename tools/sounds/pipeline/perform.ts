@@ -1,13 +1,14 @@
 import { planTakes } from '@/rules/takePlan';
 import type { Gap } from '@/types/sound';
-import type { Seconds } from '@/types/units';
+import type { Hertz, Seconds } from '@/types/units';
 
 import { addStereo, durationOf, stereoSilence, type Stereo } from '../kit/signal';
 
 /** One sound's samples. */
 export interface SoundAudio {
   bed?: Stereo;
-  takes?: { clips: Stereo[]; gap: Gap };
+  /** `decodeRate` is known only after encoding. */
+  takes?: { clips: Stereo[]; gap: Gap; decodeRate?: Hertz };
 }
 
 /** Mixes the takes over the looping bed on the app's own schedule, for measurement. */

@@ -3,9 +3,8 @@ import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
-import type { Category, Clip, SoundFiles, TakeFiles } from '@/types/sound';
+import type { Category, Clip, SoundFiles } from '@/types/sound';
 
-import { chooseDecodeRate } from './decodeRate';
 import { asDecoded, type EncodedClip, type EncodedSound } from './encode';
 import { renderAtMeanPace } from './perform';
 import { bandLevels } from './spectrum';
@@ -24,21 +23,15 @@ export async function writeAudio(
     await writeFile(path.join(directory, assetPath), file);
     return { assetPath, frames: decoded[0].length };
   }
-
-  async function writeTakes({ clips, gap }: Required<EncodedSound>['takes']): Promise<TakeFiles> {
-    return {
-      clips: await Promise.all(clips.map((clip, index) => writeClip(`take-${index + 1}`, clip))),
-      gap,
-      decodeRate: chooseDecodeRate(clips.map((clip) => clip.decoded)),
-    };
-  }
+  const writeTakes = (clips: EncodedClip[]): Promise<Clip[]> =>
+    Promise.all(clips.map((clip, index) => writeClip(`take-${index + 1}`, clip)));
 
   const { bed, takes } = sound;
   return {
     bed: bed
       ? { loop: await writeClip('bed', bed.loop), opening: await writeClip('opening', bed.opening) }
       : null,
-    takes: takes ? await writeTakes(takes) : null,
+    takes: takes ? { ...takes, clips: await writeTakes(takes.clips) } : null,
     spectrum: bandLevels(renderAtMeanPace(asDecoded(sound))).map((level) =>
       Number(level.toFixed(1)),
     ),
