@@ -1,18 +1,18 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/theme';
+import { space, themedStyles } from '@/theme';
 
-import { SheetFrame } from './SheetFrame';
+import { SHEET_TOP_MARGIN, SheetFrame } from './SheetFrame';
 import { SheetHeader } from './SheetHeader';
 import { useSheetSlot } from './SheetSlot';
 
 /** Where a fitted sheet heads for during the frame before its content is measured. */
 const UNMEASURED_HEIGHT = '40%';
-/** Exceeds `SheetFrame`'s top inset: the library ignores a snap point change to position 0. */
-const FITTED_TOP_MARGIN = space.x6 + 1;
+/** One point lower, because the library ignores a snap point that changes to position 0. */
+const FITTED_TOP_MARGIN = SHEET_TOP_MARGIN + 1;
 
 interface Props {
   /** The heading, and the dialog's name for screen readers. */
@@ -41,16 +41,17 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { notices, onRequestClose } = useSheetSlot();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - FITTED_TOP_MARGIN;
-  const paddingBottom = Math.max(insets.bottom, space.x4);
+  const paddingBottom = Math.max(insets.bottom + space.x2, space.x4);
   // The library's own sizing counts the scrolling part alone, without a header or footer beside it.
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const fitted = bodyHeight
-    ? Math.min(Math.ceil(headerHeight + bodyHeight + footerHeight), maxHeight)
-    : UNMEASURED_HEIGHT;
+  const contentHeight = Math.ceil(headerHeight + bodyHeight + footerHeight);
+  const fitted = bodyHeight ? Math.min(contentHeight, maxHeight) : UNMEASURED_HEIGHT;
+  const isScrollable = variant === 'tall' || contentHeight > maxHeight;
 
   if (variant === 'full') {
     return (
@@ -83,6 +84,7 @@ export function Sheet({
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={{ paddingBottom }}
       >
+        {footer && isScrollable ? <View style={styles.divider} /> : null}
         {variant === 'tall' && notices}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -90,8 +92,16 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   bare: { flex: 1 },
   body: { gap: space.x3, paddingHorizontal: space.side, paddingVertical: space.x1 },
   footer: { gap: space.x2, paddingHorizontal: space.side, paddingTop: space.x3 },
-});
+  // Absolute, so that it does not change the `contentHeight` that it depends on.
+  divider: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: 1,
+    backgroundColor: palette.edge,
+  },
+}));

@@ -21,6 +21,8 @@ import { useDialog } from './useDialog';
 /** How far a finger goes up or down to drag the sheet, or sideways to leave it to a slider. */
 const DRAG_SLOP: [number, number] = [-12, 12];
 const CLOSED_INDEX = -1;
+/** The gap between the status bar and a sheet of height `100%`. */
+export const SHEET_TOP_MARGIN = space.x6;
 
 interface Props {
   title: string;
@@ -72,7 +74,7 @@ export function SheetFrame({ title, height, onDismiss, children }: Props): React
           ref={panel}
           snapPoints={snapPoints}
           animatedIndex={index}
-          topInset={isFull ? 0 : insets.top + space.x6}
+          topInset={isFull ? 0 : insets.top + SHEET_TOP_MARGIN}
           enableDynamicSizing={false}
           enableOverDrag={false}
           // Any other factor pads the sheet's bottom, which a browser scrolls to for a focused input.

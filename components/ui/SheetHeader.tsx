@@ -7,8 +7,9 @@ import { radius, space, themedStyles, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
-/** The header stays put while the body scrolls, so it may not take the whole sheet. */
+/** The header does not scroll, so these limits bound its height. */
 const TITLE_SCALE_LIMIT = 1.5;
+const MAX_TITLE_LINES = 3;
 
 interface Props {
   title: string;
@@ -31,12 +32,13 @@ export function SheetHeader({ title, subtitle, onClose }: Props): ReactElement {
             role="heading"
             aria-level={2}
             variant="section"
+            numberOfLines={MAX_TITLE_LINES}
             maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
           >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="detail" tone="quiet">
+            <AppText variant="detail" tone="quiet" maxFontSizeMultiplier={TITLE_SCALE_LIMIT}>
               {subtitle}
             </AppText>
           ) : null}
