@@ -1,15 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Scene } from '@/components/scenes/Scene';
+import { SheetBanner } from '@/components/scenes/SheetBanner';
 import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCloseThen, useSheetSlot } from '@/components/ui/SheetSlot';
 import { useApp } from '@/hooks/useApp';
 import { useLayer } from '@/hooks/useLayer';
-import { radius, space } from '@/theme';
 
 import { LayerModeChoice } from './LayerModeChoice';
 import { LayerVolume } from './LayerVolume';
@@ -42,9 +40,7 @@ export function LayerSettingsSheet({ layerId }: { layerId: string }): ReactEleme
     <Sheet title={t('mixer.settings.title')} footer={removeButton}>
       {layer && (
         <>
-          <View style={styles.banner}>
-            <Scene kind={layer.sound.kind} variant="banner" />
-          </View>
+          <SheetBanner kind={layer.sound.kind} />
           <LayerVolume layer={layer} />
           {layer.sound.isShort ? (
             <LayerModeChoice layer={layer} />
@@ -59,7 +55,3 @@ export function LayerSettingsSheet({ layerId }: { layerId: string }): ReactEleme
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { height: 88, marginBottom: space.x1, overflow: 'hidden', borderRadius: radius.medium },
-});

@@ -24,7 +24,7 @@ export function MixNameSheet({ mix }: { mix: Mix | null }): ReactElement {
   const hint =
     suffixedName && isOpen
       ? t('mixes.name.suffixed', { name: suffixedName })
-      : t('mixes.name.hint');
+      : t('common.nameHint');
 
   function confirmDiscard(): void {
     open({ name: 'discard', subject: 'mixName', onDiscard: onRequestClose });

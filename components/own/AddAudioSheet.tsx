@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SheetBanner } from '@/components/scenes/SheetBanner';
 import { AppText } from '@/components/ui/AppText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +13,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { ORIGIN_ICONS } from '@/stores/library';
 import { usePalette } from '@/theme';
 
-import { OwnAudioBanner } from './OwnAudioBanner';
+const MIN_HEIGHT_FOR_BANNER = 540;
 
 export function AddAudioSheet(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,11 @@ export function AddAudioSheet(): ReactElement {
 
   return (
     <Sheet title={t('own.add.title')} subtitle={t('own.add.subtitle')}>
-      {fileError ? <InlineNotice level="error" message={fileError} /> : <OwnAudioBanner />}
+      {fileError ? (
+        <InlineNotice level="error" message={fileError} />
+      ) : (
+        <SheetBanner kind="own" minWindowHeight={MIN_HEIGHT_FOR_BANNER} />
+      )}
       <RowGroup>
         <ListRow
           chevron

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -20,11 +20,14 @@ export function LinkSheet(): ReactElement {
   return (
     <Sheet
       title={t('own.add.link')}
-      subtitle={t('own.link.subtitle')}
       footer={
         <DownloadControl
           progress={downloadProgress}
-          onDownload={submitLink}
+          onDownload={() => {
+            // On a small phone, the keyboard leaves no room for the progress or an error.
+            Keyboard.dismiss();
+            submitLink();
+          }}
           onCancel={cancelImport}
         />
       }
@@ -37,7 +40,7 @@ export function LinkSheet(): ReactElement {
         enterKeyHint="go"
         label={t('own.link.field')}
         placeholder={t('own.link.placeholder')}
-        hint={t(Platform.OS === 'web' ? 'own.link.inBrowser' : 'own.add.limits')}
+        hint={t(Platform.OS === 'web' ? 'own.link.browserHint' : 'own.link.hint')}
         error={linkError}
         readOnly={downloadProgress !== null}
         value={link}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SoundActions } from '@/components/library/SoundActions';
+import { SheetBanner } from '@/components/scenes/SheetBanner';
 import { AppText } from '@/components/ui/AppText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,7 +18,6 @@ import type { Seconds } from '@/types/units';
 
 import { DownloadControl } from './DownloadControl';
 import { formatOrigin } from './formatOrigin';
-import { OwnAudioBanner } from './OwnAudioBanner';
 import { formatTrimTime } from './formatTrimTime';
 
 /** Shows a user sound's origin and actions. It never starts playback. */
@@ -41,7 +41,7 @@ export function OwnSoundSheet({ sound: initialSound }: { sound: OwnSound }): Rea
       {availability === 'missing' ? (
         <InlineNotice level="warning" message={t('own.sound.missing')} />
       ) : (
-        <OwnAudioBanner />
+        <SheetBanner kind="own" />
       )}
       {isLink && !isReady && (
         <>
@@ -81,7 +81,7 @@ export function OwnSoundSheet({ sound: initialSound }: { sound: OwnSound }): Rea
         )}
         <ListRow
           danger
-          icon="delete"
+          icon="trash-can-outline"
           title={t('common.delete')}
           onPress={closeThen(() => open({ name: 'deleteSound', sound }))}
         />

@@ -46,9 +46,9 @@ export function PreviewSheet(): ReactElement | null {
         />
       }
     >
-      {notice && <InlineNotice level="warning" message={notice} />}
-      {/* Above the player, so that the keyboard does not cover it on a small screen. */}
+      {/* First, so that the keyboard does not cover it on a small screen. */}
       <SoundNameField value={name} onChangeText={setName} />
+      {notice && <InlineNotice level="warning" message={notice} />}
       <PreviewPlayer sound={sound} />
       {isNew && (
         <RowGroup>

@@ -38,6 +38,7 @@ export function RenameSoundSheet({ sound }: { sound: OwnSound }): ReactElement {
         autoFocus
         selectTextOnFocus
         value={name}
+        hint={t('common.nameHint')}
         onChangeText={setName}
         onSubmitEditing={submitName}
       />

@@ -5,7 +5,7 @@ import type { TextInputProps } from 'react-native';
 import { TextField } from '@/components/ui/TextField';
 import { nameProblem } from '@/rules/names';
 
-type Props = Omit<TextInputProps, 'style'> & { value: string };
+type Props = Omit<TextInputProps, 'style'> & { value: string; hint?: string };
 
 export function SoundNameField(props: Props): ReactElement {
   const { t } = useTranslation();
