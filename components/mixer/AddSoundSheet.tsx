@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { NothingFound } from '@/components/library/NothingFound';
 import { MainPlayButton } from '@/components/player/MainPlayButton';
 import { PillButton } from '@/components/ui/PillButton';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCloseThen } from '@/components/ui/SheetSlot';
+import { useScaledWindow } from '@/components/ui/useScaledWindow';
 import { useDraft } from '@/hooks/useDraft';
 import { useSheets } from '@/hooks/useSheets';
 import { useSoundSections } from '@/hooks/useSoundSections';
@@ -15,6 +17,11 @@ import { space } from '@/theme';
 import { MAX_LAYERS } from '@/types/mix';
 
 import { PickerGrid } from './PickerGrid';
+
+/** Below this scaled window width, Add Audio is an icon, so that the footer is one row. */
+const MIN_WIDTH_FOR_LABEL = 240;
+/** Below this scaled window height, the keyboard and the footer leave no room for search results. */
+const MIN_HEIGHT_FOR_SEARCH_FOOTER = 600;
 
 /** Adds sounds to the draft. It stays open, so that several can be added in one visit. */
 export function AddSoundSheet(): ReactElement {
@@ -25,16 +32,18 @@ export function AddSoundSheet(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const sections = useSoundSections(query);
+  const { width, height } = useScaledWindow();
+  const isSearching = query !== '';
+  const hasFooter = !isSearching || height >= MIN_HEIGHT_FOR_SEARCH_FOOTER;
+  const addAudioAction = { label: t('own.add.title'), onPress: () => open({ name: 'addAudio' }) };
 
   const footer = (
     <View style={styles.footer}>
-      <PillButton
-        compact
-        variant="glass"
-        label={t('own.add.title')}
-        onPress={() => open({ name: 'addAudio' })}
-        style={styles.button}
-      />
+      {width < MIN_WIDTH_FOR_LABEL ? (
+        <RoundButton icon="microphone-plus" {...addAudioAction} />
+      ) : (
+        <PillButton compact variant="glass" {...addAudioAction} style={styles.button} />
+      )}
       <PillButton
         compact
         variant="glass"
@@ -51,7 +60,7 @@ export function AddSoundSheet(): ReactElement {
       variant="tall"
       title={t('mixer.addSound')}
       subtitle={t('mixer.picker.layerCount', { count: layerCount, max: MAX_LAYERS })}
-      footer={footer}
+      footer={hasFooter && footer}
     >
       <SearchField
         label={t('library.searchField')}
@@ -61,7 +70,7 @@ export function AddSoundSheet(): ReactElement {
         style={styles.search}
       />
       {sections.length > 0 ? (
-        <PickerGrid key={query} sections={sections} />
+        <PickerGrid key={query} sections={sections} isFlat={isSearching} />
       ) : (
         <NothingFound isSearching filter="all" onShowAll={() => setSearchText('')} />
       )}

@@ -3,24 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useScaledWindow } from '@/components/ui/useScaledWindow';
 import { ValueSlider } from '@/components/ui/ValueSlider';
 import type { EditableLayer } from '@/hooks/useLayer';
 import { space, usePalette } from '@/theme';
 
 import { LayerBadge } from './LayerBadge';
 
+/** Below this scaled window width, a name between the badge and the volume breaks mid-word. */
+const MIN_WIDTH_FOR_ONE_ROW = 240;
+
 /** A layer's icon and name, with its volume slider. */
 export function LayerVolume({ layer }: { layer: EditableLayer }): ReactElement {
   const { t } = useTranslation();
   const { kinds } = usePalette();
   const { sound } = layer;
+  const isStacked = useScaledWindow().width < MIN_WIDTH_FOR_ONE_ROW;
 
   return (
     <View style={styles.row}>
-      <LayerBadge sound={sound} />
+      {!isStacked && <LayerBadge sound={sound} />}
       <View style={styles.fill}>
-        <View style={styles.heading}>
-          <AppText variant="strong" style={styles.name}>
+        <View style={!isStacked && styles.heading}>
+          <AppText variant="strong" style={!isStacked && styles.name}>
             {sound.name}
           </AppText>
           <AppText aria-hidden variant="detail" tone="quiet" style={styles.value}>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { useScaledWindow } from '@/components/ui/useScaledWindow';
 import { useDraft } from '@/hooks/useDraft';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useSheets } from '@/hooks/useSheets';
 
-/** Below this window width at normal text size, Save is an icon, to leave room for the title. */
+/** Below this scaled window width, Save is an icon, to leave room for the title. */
 const MIN_WIDTH_FOR_LABEL = 280;
 
 /** The Mixer's header buttons: Save and the menu. */
@@ -31,11 +31,11 @@ export function MixerActions(): ReactElement {
 
 function SaveButton({ isSaved }: { isSaved: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindow();
   const { requestSave } = useSaveDraft();
   const buttonProps = { label: t('common.save'), disabled: isSaved, onPress: requestSave };
 
-  return width < MIN_WIDTH_FOR_LABEL * fontScale ? (
+  return width < MIN_WIDTH_FOR_LABEL ? (
     <RoundButton icon="content-save" {...buttonProps} />
   ) : (
     <PillButton compact variant={isSaved ? 'glass' : 'primary'} {...buttonProps} />

@@ -1,9 +1,15 @@
 import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { memo, type ReactElement, useMemo, useRef } from 'react';
-import { type FlatList, Keyboard, type ListRenderItem, useWindowDimensions } from 'react-native';
+import {
+  type FlatList,
+  Keyboard,
+  type ListRenderItem,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 
 import { GridLine } from '@/components/library/GridLine';
-import { type GridRow, planGrid } from '@/components/library/gridPlan';
+import { type GridRow, planFlatGrid, planGrid } from '@/components/library/gridPlan';
 import { KindRail } from '@/components/library/KindRail';
 import { useSectionScroll } from '@/components/library/useSectionScroll';
 import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
@@ -18,22 +24,27 @@ const renderRow: ListRenderItem<GridRow> = ({ item }) => <GridLine row={item} Ti
 
 interface Props {
   sections: KindSection[];
+  /** Renders one grid, without the rail and the headings. */
+  isFlat: boolean;
 }
 
 /** The Library's grid and rail at a sheet's width, with tiles that add a layer. */
-export const PickerGrid = memo(function PickerGrid({ sections }: Props): ReactElement {
+export const PickerGrid = memo(function PickerGrid({ sections, isFlat }: Props): ReactElement {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = Math.min(windowWidth, size.sheetWidth) - 2 * space.side;
+  const planRows = isFlat ? planFlatGrid : planGrid;
   const rows = useMemo(
-    () => planGrid(sections, { width, fontScale }),
-    [fontScale, sections, width],
+    () => planRows(sections, { width, fontScale }),
+    [fontScale, planRows, sections, width],
   );
   const listRef = useRef<FlatList<GridRow> & BottomSheetFlatListMethods>(null);
   const { current, jumpTo, follow } = useSectionScroll(listRef, rows);
 
   return (
     <>
-      <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
+      {!isFlat && (
+        <KindRail kinds={sections.map(({ kind }) => kind)} current={current} onChoose={jumpTo} />
+      )}
       <BottomSheetFlatList
         ref={listRef}
         {...ARROW_NAVIGATION_PROPS}
@@ -45,7 +56,10 @@ export const PickerGrid = memo(function PickerGrid({ sections }: Props): ReactEl
         onScroll={follow}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
+        style={isFlat && styles.flatList}
       />
     </>
   );
 });
+
+const styles = StyleSheet.create({ flatList: { marginTop: space.x2 } });

@@ -35,18 +35,20 @@ export const PickerTile = memo(function PickerTile({ sound }: Props): ReactEleme
       style={[styles.tile, isInMix && { backgroundColor: wash(tint), borderColor: tint }]}
     >
       <Icon name={sound.icon} size={34} color={tint} />
-      <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>
-        {sound.name}
-      </AppText>
+      <View style={styles.labels}>
+        <AppText variant="label" align="center" numberOfLines={2}>
+          {sound.name}
+        </AppText>
+        {status && availability !== 'locked' && (
+          <AppText id={statusId} variant="detail" tone="caution" align="center">
+            {status}
+          </AppText>
+        )}
+      </View>
       {availability === 'locked' && (
         <View id={statusId} role="img" aria-label={status} style={styles.lock}>
           <Icon name="lock" size={16} color={palette.quiet} />
         </View>
-      )}
-      {status && availability !== 'locked' && (
-        <AppText id={statusId} variant="detail" tone="caution" align="center">
-          {status}
-        </AppText>
       )}
       <View style={styles.toggle}>
         {isInMix && <Icon name="check-circle" size={20} color={tint} />}
@@ -61,12 +63,12 @@ const useStyles = themedStyles((palette) => ({
     ...glassSurface(palette),
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: space.x1,
-    paddingTop: space.x3,
+    paddingTop: space.x6,
+    paddingBottom: space.x2,
     borderRadius: radius.medium,
   },
-  name: { maxWidth: '100%', marginTop: 6 },
+  labels: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   lock: { position: 'absolute', top: 12, left: 12 },
   toggle: { position: 'absolute', top: 10, right: 10 },
 }));
