@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LayerBadge } from '@/components/mixer/LayerBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -16,16 +16,25 @@ import type { Mix } from '@/types/mix';
 
 import { BannerMenuButton, MixBanner } from './MixBanner';
 
-const BADGE_SIZE = 30;
+const BADGE_SIZES = { full: 30, compact: 25 };
+/** Below this window width, eight full-size badges do not fit on one line. */
+const MIN_WIDTH_FOR_FULL_SIZE = 360;
+
+export interface MixCardProps {
+  mix: Mix;
+  /** Puts the badges on their own line, so that adjacent cards have the same height. */
+  isInGrid: boolean;
+}
 
 /** A saved mix. One tap plays it. */
-export const MixCard = memo(function MixCard({ mix }: { mix: Mix }): ReactElement {
+export const MixCard = memo(function MixCard({ mix, isInGrid }: MixCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { quiet } = usePalette();
   const { open } = useSheets();
   const { sounds, sceneKind, warning, isMixPlaying, isLoading, playMix } = useMixCard(mix);
   const isSynced = useIsSynced(mix);
+  const badgeSize = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE ? 'compact' : 'full';
 
   const layerCount = t('mixes.layerCount', { count: sounds.length });
   const syncStatus = t(isSynced ? 'mixes.synced' : 'mixes.deviceOnly');
@@ -48,7 +57,7 @@ export const MixCard = memo(function MixCard({ mix }: { mix: Mix }): ReactElemen
           <MixBanner kind={sceneKind} isPlaying={isMixPlaying} isLoading={isLoading} />
         </PaletteProvider>
         <View style={styles.footer}>
-          <View style={styles.summary}>
+          <View style={[styles.summary, isInGrid && styles.fullWidth]}>
             <AppText variant="name" style={styles.name}>
               {mix.name}
             </AppText>
@@ -69,7 +78,7 @@ export const MixCard = memo(function MixCard({ mix }: { mix: Mix }): ReactElemen
           </View>
           <View style={styles.badges}>
             {sounds.map((sound, index) => (
-              <LayerBadge key={index} sound={sound} size={BADGE_SIZE} />
+              <LayerBadge key={index} sound={sound} size={BADGE_SIZES[badgeSize]} />
             ))}
           </View>
         </View>
@@ -100,6 +109,7 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: space.x4,
   },
   summary: { maxWidth: '100%' },
+  fullWidth: { width: '100%' },
   name: { alignSelf: 'flex-start', maxWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.x1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, maxWidth: '100%' },

@@ -6,6 +6,7 @@ import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import { PillButton } from '@/components/ui/PillButton';
 import { useMixCommands } from '@/hooks/useMixCommands';
 import { useMixes } from '@/hooks/useMixes';
@@ -45,6 +46,7 @@ export function MixList({ query }: { query: string }): ReactElement {
   return (
     <FlashList
       key={columnCount}
+      {...ARROW_NAVIGATION_PROPS}
       data={mixes}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
@@ -57,6 +59,7 @@ export function MixList({ query }: { query: string }): ReactElement {
         >
           <SwipeableMix
             mix={item}
+            isInGrid={columnCount > 1}
             isLastSwiped={item.id === swipedId}
             onSwipeStart={setSwipedId}
             onScrollEnabledChange={setIsScrollEnabled}

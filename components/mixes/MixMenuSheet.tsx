@@ -14,7 +14,7 @@ export function MixMenuSheet({ mix }: { mix: Mix }): ReactElement {
   return (
     <Sheet title={mix.name}>
       {sounds.length > 0 && (
-        <AppText variant="detail" tone="quiet">
+        <AppText variant="detail" tone="quiet" numberOfLines={3}>
           {sounds.map(({ name }) => name).join(' · ')}
         </AppText>
       )}

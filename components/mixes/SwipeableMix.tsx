@@ -3,9 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { radius } from '@/theme';
-import type { Mix } from '@/types/mix';
 
-import { MixCard } from './MixCard';
+import { MixCard, type MixCardProps } from './MixCard';
 import { SWIPE_ACTIONS_WIDTH, SwipeActions } from './SwipeActions';
 
 /** The library's default of 2 points would take a tap with a little jitter for a swipe. */
@@ -22,8 +21,7 @@ declare module 'react-native-swipe-list-view' {
   }
 }
 
-interface Props {
-  mix: Mix;
+interface Props extends MixCardProps {
   /** The row closes when this turns false, so that only one is open. */
   isLastSwiped: boolean;
   onSwipeStart: (mixId: string) => void;
@@ -32,7 +30,7 @@ interface Props {
 
 /** A mix's card, which a swipe to the left moves aside to show its actions. */
 export const SwipeableMix = memo(function SwipeableMix(props: Props): ReactElement {
-  const { mix, isLastSwiped, onSwipeStart, onScrollEnabledChange } = props;
+  const { mix, isInGrid, isLastSwiped, onSwipeStart, onScrollEnabledChange } = props;
   const rowRef = useRef<SwipeRow<unknown>>(null);
   const [openMixId, setOpenMixId] = useState<string | null>(null);
   const isOpen = openMixId === mix.id;
@@ -71,22 +69,21 @@ export const SwipeableMix = memo(function SwipeableMix(props: Props): ReactEleme
       style={styles.row}
     >
       <SwipeActions mix={mix} isVisible={isOpen} onAction={closeRow} />
-      <CardLayer mix={mix} isOpen={isOpen} onClose={closeRow} />
+      <CardLayer mix={mix} isInGrid={isInGrid} isOpen={isOpen} onClose={closeRow} />
     </SwipeRow>
   );
 });
 
-interface CardLayerProps {
-  mix: Mix;
+interface CardLayerProps extends MixCardProps {
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** While the row is open an overlay takes the card's touches, so that none can play the mix. */
-function CardLayer({ mix, isOpen, onClose }: CardLayerProps): ReactElement {
+function CardLayer({ mix, isInGrid, isOpen, onClose }: CardLayerProps): ReactElement {
   return (
     <View>
-      <MixCard mix={mix} />
+      <MixCard mix={mix} isInGrid={isInGrid} />
       {isOpen && (
         <Pressable
           accessible={false}
