@@ -79,7 +79,7 @@ export function AddSoundSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.x2 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.x2 },
   button: { flexGrow: 1 },
   search: { marginHorizontal: space.side, marginVertical: space.x1 },
 });
