@@ -146,7 +146,8 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
         opened.setLayers(parts, async (part) => loaded[parts.indexOf(part)]);
         onStart?.();
         playback.setState({ sounding: channel, starting: null });
-      } catch {
+      } catch (error) {
+        console.warn(error);
         say(t('player.audioRefused'));
       } finally {
         cancelTimeout();

@@ -44,7 +44,10 @@ export function createVoiceLoader(output: AudioOutput, chance: Chance): VoiceLoa
       sound.kind === 'own'
         ? loadOwnVoice(sound.record, spacingOf(part), onPosition)
         : loadBundled(sound.record, spacingOf(part));
-    return loading.catch(() => null);
+    return loading.catch((error: unknown) => {
+      console.warn(error);
+      return null;
+    });
   }
 
   return {

@@ -10,6 +10,9 @@ import {
 import { getStoredSound } from '@/test/support/ownAudio';
 import { during, largestStep, peak, rms } from '@/test/support/samples';
 import { findToneDefects, measureLevelDeviation, splitWindows } from '@/test/support/toneAnalysis';
+import { muteWarnings } from '@/test/support/muteWarnings';
+
+beforeAll(muteWarnings);
 
 const STREAMED_SEC = 66;
 const TRIM = { trimStartSec: 2.01, trimEndSec: 5.49 };

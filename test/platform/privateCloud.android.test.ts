@@ -2,6 +2,7 @@ import { createPrivateCloud } from '@/platform/cloud/privateCloud';
 import { disk, File, Paths, resetDisk } from '@/test/doubles/fileSystem';
 import { launchPhone } from '@/test/support/phone';
 import { addMix, getSyncStatus, listMixNames, waitForSync } from '@/test/support/sync';
+import { muteWarnings } from '@/test/support/muteWarnings';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/test/doubles/fileSystem'));
 
@@ -60,7 +61,7 @@ test('switching sync off deletes the backup file', async () => {
 });
 
 test('a full disk leaves the previous backup intact', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  muteWarnings();
   const expected = await backupFile.text();
   jest.spyOn(File.prototype, 'write').mockImplementation(function writePartially(text) {
     disk.files.set(this.uri, Buffer.from(text.slice(0, 10)));

@@ -5,6 +5,7 @@ import { microphoneRecorder } from '@/platform/recorder/recorder';
 import { microphone } from '@/test/doubles/audioRecorder';
 import { disk, resetDisk } from '@/test/doubles/fileSystem';
 import { launchSession } from '@/test/support/phoneSession';
+import { muteWarnings } from '@/test/support/muteWarnings';
 
 jest.mock('expo-audio', () => jest.requireActual('@/test/doubles/audioRecorder'));
 jest.mock('expo-file-system', () => jest.requireActual('@/test/doubles/fileSystem'));
@@ -21,7 +22,7 @@ beforeEach(async () => {
   await audioDirectory.listFiles();
 });
 
-beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
+beforeAll(muteWarnings);
 
 test('a recording reports its elapsed time and level', async () => {
   const recording = await microphoneRecorder.startRecording();

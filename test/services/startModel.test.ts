@@ -1,4 +1,7 @@
 import { findFault } from '@/test/support/model/run';
+import { muteWarnings } from '@/test/support/muteWarnings';
+
+beforeAll(muteWarnings);
 
 const SEQUENCES = 500;
 

@@ -1,4 +1,7 @@
 import { findFault } from '@/test/support/model/run';
+import { muteWarnings } from '@/test/support/muteWarnings';
+
+beforeAll(muteWarnings);
 
 test(
   '10,000 random sequences find no sound without a tap',

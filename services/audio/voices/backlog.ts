@@ -20,7 +20,8 @@ export function createBacklog(decode: DecodeClip): (clip: Clip, sampleRate?: Her
       try {
         const samples = await decode(clip, sampleRate);
         if (!isCanceled) onLoaded(samples);
-      } catch {
+      } catch (error) {
+        console.warn(error);
         if (!isCanceled) onFailure();
       }
     });

@@ -2,6 +2,9 @@ import { settle } from '@/test/standIns/clock';
 import { launchPhone } from '@/test/support/phone';
 import { aLayer, aMix, bundled } from '@/test/support/records';
 import { createOneTimeTiming, getReminders, saveReminder } from '@/test/support/reminders';
+import { muteWarnings } from '@/test/support/muteWarnings';
+
+beforeAll(muteWarnings);
 
 // Each `describe` title is a row of the table in docs/what-starts-sound.md.
 

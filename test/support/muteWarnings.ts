@@ -1,0 +1,4 @@
+/** Hides the warnings of failures that a test causes on purpose. */
+export function muteWarnings() {
+  jest.spyOn(console, 'warn').mockImplementation();
+}
