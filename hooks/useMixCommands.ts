@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { draftOfMix, EMPTY_DRAFT } from '@/rules/drafts';
-import { withSounds } from '@/stores/library';
 import type { Mix } from '@/types/mix';
 
 import { useApp } from './useApp';
@@ -29,9 +28,6 @@ export function useMixCommands(): MixCommands {
     },
     editMix(mix) {
       if (stores.drafts.getState().current.mixId !== mix.id) {
-        const parts = withSounds(mix.layers, stores.library.getState());
-        // Playback follows the draft, and would skip the Unlock sheet or the download prompt.
-        if (parts.some(({ sound }) => sound.availability !== 'ready')) services.playback.pause();
         services.draft.replace(draftOfMix(mix));
       }
       router.navigate('/mixer');

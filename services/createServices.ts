@@ -6,6 +6,7 @@ import { createFavorites, type Favorites } from './library/favorites';
 import { createDraftEditor, type DraftEditor } from './mixer/draftEditor';
 import { createSavedMixes, type SavedMixes } from './mixer/savedMixes';
 import { createOwnAudio, type OwnAudio } from './own/ownAudio';
+import { followDraft } from './playback/followDraft';
 import { createPlayback, type Playback } from './playback/playback';
 import { handleSystemEvents } from './playback/systemEvents';
 import { handleNotificationTaps } from './reminders/notificationTaps';
@@ -37,6 +38,7 @@ export function createServices(core: Core, audioOutput: AudioOutput): Services {
   const speaker = createSpeaker(core, audioOutput, gate);
   const draft = createDraftEditor(core);
   const playback = createPlayback(core, speaker, draft);
+  followDraft(core.stores, speaker);
   handleSystemEvents(core, gate, speaker, playback);
   handleNotificationTaps(core, gate, speaker, playback);
 

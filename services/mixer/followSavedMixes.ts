@@ -27,10 +27,16 @@ export function followSavedMixes({ drafts, library, mixes, playback }: Stores): 
     return shallow(next, draft) ? draft : next;
   }
 
-  mixes.subscribe(() =>
-    drafts.setState(({ current, displaced }) => ({
+  function reconcileDrafts(): void {
+    const { current, displaced } = drafts.getState();
+    const next = {
       current: reconcileDraft(current, isPlaying(playback.getState())),
       displaced: displaced && reconcileDraft(displaced, false),
-    })),
-  );
+    };
+    if (!shallow(next, drafts.getState())) drafts.setState(next);
+  }
+
+  mixes.subscribe(reconcileDrafts);
+  // A tapped mix becomes the draft only after it has loaded, and may have changed by then.
+  playback.subscribe(reconcileDrafts);
 }

@@ -41,14 +41,6 @@ export function createPlayback(core: Core, speaker: Speaker, editor: DraftEditor
     return filterByAvailability(source.layers, library.getState(), availability);
   }
 
-  function followDraft(): void {
-    speaker.updateLayers('main', selectLayers('ready', draft()));
-  }
-  drafts.subscribe(followDraft);
-  library.subscribe(followDraft);
-  // Applies the edits made during a load as playback starts, before any layer is audible.
-  playback.subscribe(followDraft);
-
   async function playWhatIsHere(tap: Tap, source: Draft): Promise<void> {
     const parts = selectLayers('ready', source);
     if (parts.length === 0) {

@@ -1,6 +1,10 @@
 import { STARTER_MIX } from '@/data/starterMix';
+import { EMPTY_DRAFT } from '@/rules/drafts';
 import { launchPhone } from '@/test/support/phone';
 import { aLayer, aMix, bundled } from '@/test/support/records';
+import { muteWarnings } from '@/test/support/muteWarnings';
+
+beforeAll(muteWarnings);
 
 const STARTER_SOUNDS = ['campfire', 'crickets', 'rain-on-tin', 'rolling-thunder'];
 
@@ -36,6 +40,15 @@ test('a locked sound, or a mix with one, opens Unlock and plays nothing', async 
     aMix('Bank', [aLayer('brook'), aLayer('river')]),
   );
   expect(phone.openSheets()).toEqual(['unlock']);
+  expect(await phone.heard()).toEqual([]);
+});
+
+test('restoring a displaced draft that has a locked layer pauses playback', async () => {
+  const phone = await launchPhone();
+  const layers = [aLayer('brook'), aLayer('river')];
+  phone.services.draft.replace({ ...EMPTY_DRAFT, layers, isEdited: true });
+  await phone.play('drizzle');
+  phone.services.draft.restoreDisplaced();
   expect(await phone.heard()).toEqual([]);
 });
 

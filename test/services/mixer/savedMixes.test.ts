@@ -117,6 +117,13 @@ describe('Delete', () => {
     });
   });
 
+  test('of a mix that is still loading leaves an unsaved draft', async () => {
+    const loading = phone.services.playback.playMix(phone.tap(), STARTER_MIX);
+    phone.services.mixes.remove(STARTER_MIX.id);
+    await loading;
+    expect(phone.draft()).toMatchObject({ mixId: null, isEdited: true });
+  });
+
   test('makes a later rename fail instead of restoring the mix', () => {
     phone.services.mixes.remove(STARTER_MIX.id);
     expect(phone.services.mixes.rename(STARTER_MIX.id, 'Veranda')).toBeNull();
