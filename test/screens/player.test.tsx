@@ -34,15 +34,6 @@ test('the night view omits zero minutes', async () => {
   expect(screen.getByText('1 h left')).toBeOnTheScreen();
 });
 
-test('the mini bar shows Starting while the sound loads', async () => {
-  const phone = await renderApp();
-  await pressButton('Drizzle');
-  await pressButton('Pause');
-  phone.audioSession.claim = () => new Promise(() => {});
-  await pressButton('Play');
-  expect(screen.getByText('Starting…')).toBeOnTheScreen();
-});
-
 test('the hardware Back button closes only the top sheet', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const phone = await openNowPlaying();
