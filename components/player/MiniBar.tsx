@@ -38,7 +38,7 @@ export function MiniBar(): ReactElement | null {
       <Tappable
         aria-label={t('player.openNowPlaying', { title, status })}
         onPress={() => open({ name: 'nowPlaying' })}
-        style={styles.summary}
+        style={[styles.summary, !hasBadge && styles.summaryWithoutBadge]}
       >
         {hasBadge && <IconBadge icon={lead.icon} tint={palette.kinds[lead.kind]} />}
         <View style={styles.words}>
@@ -91,6 +91,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.medium,
     outlineOffset: -2,
   },
+  summaryWithoutBadge: { paddingLeft: space.x4, paddingVertical: space.x3 },
   words: { flex: 1 },
   status: { fontVariant: ['tabular-nums'] },
 }));

@@ -13,7 +13,7 @@ import type { Countdown } from '@/types/sleepTimer';
 
 const FIGURE_SHARE_OF_WIDTH = 0.17;
 /** The night view does not scroll, so this bounds its height. */
-const MAX_FONT_SCALE = 1.4;
+export const MAX_FONT_SCALE = 1.4;
 
 /** The dim clock. Nothing ticks while paused, so it then shows only when asked, and is never stale. */
 export function NightClock({ isAsked }: { isAsked: boolean }): ReactElement {

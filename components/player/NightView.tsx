@@ -16,7 +16,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { NIGHT_COLORS, PaletteProvider, space } from '@/theme';
 
 import { MainPlayButton } from './MainPlayButton';
-import { NightClock } from './NightClock';
+import { MAX_FONT_SCALE, NightClock } from './NightClock';
 
 /** Reserved while the controls are hidden, so that revealing them moves nothing. */
 const CONTROLS_HEIGHT = 114;
@@ -61,7 +61,12 @@ export function NightView(): ReactElement {
                     onPress={onRequestClose}
                   />
                 </View>
-                <AppText variant="detail" align="center" style={styles.note}>
+                <AppText
+                  variant="detail"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  style={styles.note}
+                >
                   {t('player.night.staysOn')}
                 </AppText>
               </View>
