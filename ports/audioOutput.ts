@@ -19,7 +19,7 @@ export interface Source {
 }
 
 /** Plays clips one after another. Each must be added in order, and must not overlap the last. */
-export interface Lane extends Source {
+interface Lane extends Source {
   add(samples: Samples, at: Seconds): void;
 }
 
