@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Scene } from '@/components/scenes/Scene';
+import { SheetBanner } from '@/components/scenes/SheetBanner';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Sheet } from '@/components/ui/Sheet';
 import type { BundledSound } from '@/stores/library';
-import { radius, space, usePalette } from '@/theme';
+import { space, usePalette } from '@/theme';
 
 import { SoundActions } from './SoundActions';
 import { SpectrumChart } from './SpectrumChart';
@@ -30,9 +30,7 @@ export function SoundSheet({ sound }: { sound: BundledSound }): ReactElement {
       subtitle={facts.filter(Boolean).join(' · ')}
       footer={<SoundActions sound={sound} />}
     >
-      <View style={styles.picture}>
-        <Scene kind={sound.kind} variant="banner" />
-      </View>
+      <SheetBanner kind={sound.kind} />
       <View style={styles.about}>
         <IconBadge icon={sound.icon} tint={tint} />
         <AppText style={styles.words}>{t(`sounds.${id}.about`)}</AppText>
@@ -43,7 +41,6 @@ export function SoundSheet({ sound }: { sound: BundledSound }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 104, overflow: 'hidden', borderRadius: radius.medium },
   about: { flexDirection: 'row', alignItems: 'center', gap: space.x3, paddingVertical: space.x1 },
   words: { flex: 1 },
 });
