@@ -39,8 +39,8 @@ export function SoundBrowser({ query }: { query: string }): ReactElement {
         <SoundShelves
           key={`${filter} ${query}`}
           sections={sections}
-          // These have few sounds per kind, and search results must fit above the keyboard.
-          isFlat={filter === 'favorites' || query !== ''}
+          // Search results must fit above the keyboard.
+          isFlat={query !== ''}
           footer={isMyAudioEmpty && <MyAudioEmptyState />}
         />
       ) : (

@@ -53,6 +53,13 @@ test('Favorites explains itself while it is empty', async () => {
   expect(screen.getByText('Tap the heart on any sound to keep it here.')).toBeOnTheScreen();
 });
 
+test('Favorites are grouped by kind', async () => {
+  await renderApp();
+  await pressButton('Favorite Drizzle');
+  fireEvent.press(screen.getByText('Favorites'));
+  expect(screen.getByRole('heading', { name: 'Rain' })).toBeOnTheScreen();
+});
+
 test('search results of several kinds have no section headings', async () => {
   await renderApp();
   await pressButton('Search');
