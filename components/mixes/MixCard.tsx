@@ -84,7 +84,8 @@ export const MixCard = memo(function MixCard({ mix, isInGrid }: MixCardProps): R
         </View>
       </Tappable>
       <PaletteProvider theme="dark">
-        <BannerMenuButton label={menuLabel} onPress={openMenu} />
+        {/* Keyed, so that focus never returns to a deleted mix's button on a recycled card. */}
+        <BannerMenuButton key={mix.id} label={menuLabel} onPress={openMenu} />
       </PaletteProvider>
     </View>
   );
