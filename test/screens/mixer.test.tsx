@@ -1,12 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import { STARTER_MIX } from '@/data/starterMix';
 import { addSounds, addUserSound, getSoundIds, openStarterMix } from '@/test/support/mixer';
 import { acting, pressButton, pressControl, renderApp } from '@/test/support/renderApp';
 
-const [RAIN_LAYER] = STARTER_MIX.layers;
+function findGesture(label) {
+  const detectors = screen.UNSAFE_getAllByType(GestureDetector);
+  return detectors.find((detector) => within(detector).queryByLabelText(label)).props.gesture;
+}
 
 async function renderStarterMix() {
   const phone = await renderApp('/mixer');
@@ -34,7 +37,7 @@ describe('the Spatial Pad', () => {
       absoluteX: 0,
       absoluteY: 5 * step,
     }));
-    await acting(() => fireGestureHandler(getByGestureTestId(RAIN_LAYER.id), events));
+    await acting(() => fireGestureHandler(findGesture('Rain on Tin position'), events));
     await acting(() => jest.runAllTicks());
     expect(phone.device.vibrations).toEqual(['tick', 'bump']);
   });

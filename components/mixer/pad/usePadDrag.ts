@@ -62,7 +62,6 @@ export function usePadDrag({ layerId, unitRadius, onTouch, onMove }: Options): P
     }
 
     return Gesture.Pan()
-      .withTestId(layerId)
       .minDistance(ACTIVATION_DISTANCE)
       .onBegin(({ absoluteX, absoluteY }) => {
         const { x, y } = position.get();
@@ -79,7 +78,7 @@ export function usePadDrag({ layerId, unitRadius, onTouch, onMove }: Options): P
         scheduleOnRN(onMove, snapPosition(position.get()));
         scheduleOnRN(setDragStartPosition, null);
       });
-  }, [layerId, onMove, onTouch, origin, position, unitRadius, vibrate, zone]);
+  }, [onMove, onTouch, origin, position, unitRadius, vibrate, zone]);
 
   return { gesture, storedPosition, position };
 }
