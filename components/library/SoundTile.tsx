@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -11,14 +11,15 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useSoundTile } from '@/hooks/useSoundTile';
 import { useTap } from '@/hooks/useTap';
 import type { LibrarySound } from '@/stores/library';
-import { glassSurface, radius, space, themedStyles, usePalette, wash, withAlpha } from '@/theme';
+import { usePalette, wash, withAlpha } from '@/theme';
+import { useTileStyles } from './tileStyles';
 
 import { HeartButton } from './HeartButton';
 
 /** A sound in the Library. A tap plays it, and a long press opens its sheet. */
 export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySound }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const tileStyles = useTileStyles();
   const palette = usePalette();
   const { isSounding, isSlowToLoad, warm, selectSound, showDetails } = useSoundTile(sound);
   const tint = palette.kinds[sound.kind];
@@ -45,10 +46,10 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
         onPressIn={warm}
         onPress={useTap(selectSound)}
         {...onHold(t('library.details'), showDetails)}
-        style={[styles.tile, isSounding && lit]}
+        style={[tileStyles.tile, isSounding && lit]}
       >
         <Icon name={sound.icon} size={34} color={tint} />
-        <View style={styles.labels}>
+        <View style={tileStyles.labels}>
           <AppText variant="label" align="center" numberOfLines={2}>
             {sound.name}
           </AppText>
@@ -92,19 +93,8 @@ export const SoundTile = memo(function SoundTile({ sound }: { sound: LibrarySoun
   );
 });
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   frame: { flex: 1 },
-  tile: {
-    ...glassSurface(palette),
-    flex: 1,
-    alignItems: 'center',
-    paddingHorizontal: space.x1,
-    paddingTop: space.x6,
-    paddingBottom: space.x2,
-    borderRadius: radius.medium,
-  },
-  // Fills the height under the icon, so that a row's icons align when only some names wrap.
-  labels: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   status: {
     position: 'absolute',
     left: 10,
@@ -117,4 +107,4 @@ const useStyles = themedStyles((palette) => ({
   statusBottom: { bottom: 10 },
   details: { position: 'absolute', top: -1, left: -1, outlineOffset: -6 },
   heart: { position: 'absolute', top: -1, right: -1, outlineOffset: -6 },
-}));
+});

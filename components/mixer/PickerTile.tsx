@@ -1,13 +1,14 @@
 import { memo, type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLayerToggle } from '@/hooks/useLayerToggle';
 import type { LibrarySound } from '@/stores/library';
-import { glassSurface, radius, space, themedStyles, usePalette, wash } from '@/theme';
+import { usePalette, wash } from '@/theme';
+import { useTileStyles } from '@/components/library/tileStyles';
 
 interface Props {
   sound: LibrarySound;
@@ -16,7 +17,7 @@ interface Props {
 /** A toggle button that adds its sound to the draft, or removes it. */
 export const PickerTile = memo(function PickerTile({ sound }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const tileStyles = useTileStyles();
   const palette = usePalette();
   const statusId = useId();
   const { isInMix, toggleLayer } = useLayerToggle(sound);
@@ -32,10 +33,10 @@ export const PickerTile = memo(function PickerTile({ sound }: Props): ReactEleme
       accessibilityHint={status}
       aria-describedby={status && statusId}
       onPress={toggleLayer}
-      style={[styles.tile, isInMix && { backgroundColor: wash(tint), borderColor: tint }]}
+      style={[tileStyles.tile, isInMix && { backgroundColor: wash(tint), borderColor: tint }]}
     >
       <Icon name={sound.icon} size={34} color={tint} />
-      <View style={styles.labels}>
+      <View style={tileStyles.labels}>
         <AppText variant="label" align="center" numberOfLines={2}>
           {sound.name}
         </AppText>
@@ -58,17 +59,7 @@ export const PickerTile = memo(function PickerTile({ sound }: Props): ReactEleme
   );
 });
 
-const useStyles = themedStyles((palette) => ({
-  tile: {
-    ...glassSurface(palette),
-    flex: 1,
-    alignItems: 'center',
-    paddingHorizontal: space.x1,
-    paddingTop: space.x6,
-    paddingBottom: space.x2,
-    borderRadius: radius.medium,
-  },
-  labels: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+const styles = StyleSheet.create({
   lock: { position: 'absolute', top: 12, left: 12 },
   toggle: { position: 'absolute', top: 10, right: 10 },
-}));
+});
