@@ -1,14 +1,12 @@
-import { decodeAs, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
+import { createSignalDecoder, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
 import { during, largestStep, peak } from '@/test/support/samples';
 import { SAMPLE_RATE } from '@/types/units';
 
 const LEVEL = 0.5;
+const decodeConstant = createSignalDecoder(() => LEVEL);
 
 async function playWithTimer(platform, minutes) {
-  const phone = await launchOffline(
-    platform,
-    decodeAs(() => LEVEL),
-  );
+  const phone = await launchOffline(platform, decodeConstant);
   await phone.play('white-noise');
   await phone.pass(1);
   phone.services.sleepTimer.set({ ...phone.stores.timerChoice.getState(), minutes });

@@ -1,6 +1,6 @@
 import { addSounds } from '@/test/support/mixer';
 import { aLayer, aMix } from '@/test/support/records';
-import { decodeAs, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
+import { createSignalDecoder, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
 import { peak, rms } from '@/test/support/samples';
 
 // Two layers play in the left channel, and every edit is confined to the right channel.
@@ -30,7 +30,7 @@ const EDITS = [
 ];
 
 /** A sawtooth whose prime period makes any restart shift its phase. */
-const decodeSawtooth = decodeAs((frame) => (0.2 * (frame % 10_007)) / 10_007);
+const decodeSawtooth = createSignalDecoder((frame) => (0.2 * (frame % 10_007)) / 10_007);
 
 async function renderEdits(platform, edits) {
   const phone = await launchOffline(platform, decodeSawtooth);

@@ -1,13 +1,13 @@
 import { aLayer } from '@/test/support/records';
-import { decodeAs, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
+import { createSignalDecoder, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
 import { decibels, during, largestStep, peak, rms } from '@/test/support/samples';
 import { SAMPLE_RATE } from '@/types/units';
 
 const LEVEL = 0.25;
 /** A constant, so that the output is the gain itself. */
-const steady = decodeAs(() => LEVEL);
-const tone = (hertz) =>
-  decodeAs((frame) => LEVEL * Math.sin((2 * Math.PI * hertz * frame) / SAMPLE_RATE));
+const decodeConstant = createSignalDecoder(() => LEVEL);
+const createToneDecoder = (hertz) =>
+  createSignalDecoder((frame) => LEVEL * Math.sin((2 * Math.PI * hertz * frame) / SAMPLE_RATE));
 /** The whole range in 20 ms. A step any larger would be heard as a click or a zipper. */
 const SMOOTH = (2 * LEVEL) / (0.02 * SAMPLE_RATE);
 
@@ -20,7 +20,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   ])(
     'volume %d under master %d is their product, and never louder on the way',
     async (volume, master) => {
-      const phone = await launchOffline(platform, steady);
+      const phone = await launchOffline(platform, decodeConstant);
       phone.services.playback.setMasterVolume(master);
       await phone.playLayers(aLayer('white-noise', { volume }));
       await phone.pass(1);
@@ -33,7 +33,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   );
 
   test('a start, a change of source and a pause all ramp', async () => {
-    const phone = await launchOffline(platform, steady);
+    const phone = await launchOffline(platform, decodeConstant);
     await phone.play('white-noise');
     await phone.pass(1);
     await phone.play('pink-noise');
@@ -49,7 +49,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   });
 
   test('a wild drag of place and volume is smooth, and loses no event', async () => {
-    const phone = await launchOffline(platform, steady);
+    const phone = await launchOffline(platform, decodeConstant);
     const layer = aLayer('white-noise');
     await phone.playLayers(layer);
     await phone.pass(0.5);
@@ -69,7 +69,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   });
 
   test('adding, changing and removing a layer leaves the others untouched', async () => {
-    const phone = await launchOffline(platform, tone(100));
+    const phone = await launchOffline(platform, createToneDecoder(100));
     const { draft } = phone.services;
     await phone.playLayers(aLayer('white-noise', { x: -1 }));
     await phone.pass(4);
@@ -92,30 +92,32 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   });
 });
 
-async function heardAt(place, decode) {
+async function measureChannelLevels(position, decode) {
   const phone = await launchOffline('browser', decode);
-  await phone.playLayers(aLayer('white-noise', place));
+  await phone.playLayers(aLayer('white-noise', position));
   await phone.pass(1);
   return (await phone.audioOutput.render(0.5)).map(rms);
 }
 
 test('full left folds both channels into the left ear', async () => {
-  const [left, right] = await heardAt(
+  const [left, right] = await measureChannelLevels(
     { x: -1 },
-    decodeAs((_frame, side) => [0.1, 0.2][side]),
+    createSignalDecoder((_frame, side) => [0.1, 0.2][side]),
   );
   expect(left).toBeCloseTo(0.3, 3);
   expect(decibels(right / left)).toBeLessThan(-60);
 });
 
 test('behind is slightly quieter and duller, by degrees, and ahead is unfiltered', async () => {
-  const changeDb = async (hertz) => {
+  const measureGainsDb = async (hertz) => {
+    const decodeTone = createToneDecoder(hertz);
     const levels = [];
-    for (const y of [1, 0, -0.02, -0.5, -1]) levels.push((await heardAt({ y }, tone(hertz)))[0]);
+    for (const y of [1, 0, -0.02, -0.5, -1])
+      levels.push((await measureChannelLevels({ y }, decodeTone))[0]);
     return levels.map((level) => decibels(level / (LEVEL * Math.SQRT1_2)));
   };
   const near = (values) => values.map((value) => expect.closeTo(value, 0));
-  const [bass, treble] = [await changeDb(200), await changeDb(10_000)];
+  const [bass, treble] = [await measureGainsDb(200), await measureGainsDb(10_000)];
   expect(bass).toEqual(near([0, 0, 0, -0.9, -1.9]));
   expect(treble).toEqual(near([0, 0, -0.2, -4.4, -8.9]));
   expect(Math.abs(treble[0])).toBeLessThan(0.001);
@@ -124,7 +126,7 @@ test('behind is slightly quieter and duller, by degrees, and ahead is unfiltered
 test('eight full-scale layers in one ear stay under full scale', async () => {
   const phone = await launchOffline(
     'browser',
-    decodeAs((frame) => Math.sin(frame / 40)),
+    createSignalDecoder((frame) => Math.sin(frame / 40)),
   );
   const sounds = [
     'white-noise',

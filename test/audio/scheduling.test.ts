@@ -1,13 +1,13 @@
 import { SOUND_FILES } from '@/data/soundFiles';
 import { aLayer } from '@/test/support/records';
-import { decodeAs, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
+import { createSignalDecoder, launchOffline, PLATFORMS } from '@/test/support/renderOffline';
 import { during, peak } from '@/test/support/samples';
 import { SAMPLE_RATE } from '@/types/units';
 
 /** At 48, 24 and 12 kHz. */
 const SOUND_ID_PER_DECODE_RATE = ['songbird', 'owl', 'rolling-thunder'];
 
-const steady = decodeAs(() => 0.25);
+const decodeConstant = createSignalDecoder(() => 0.25);
 
 /** The length of each silence that has sound on both sides. */
 function silences(samples) {
@@ -24,7 +24,7 @@ function silences(samples) {
 test('the phone’s queue and the browser’s one-shots carry out the same plan', async () => {
   const starts = [];
   for (const platform of PLATFORMS) {
-    const phone = await launchOffline(platform, steady);
+    const phone = await launchOffline(platform, decodeConstant);
     await phone.play('ocean-surf');
     await phone.pass(600);
     const takes = phone.audioOutput.context().plays.filter(({ loop, at }) => !loop && at < 600);
@@ -38,7 +38,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   test.each(SOUND_ID_PER_DECODE_RATE)(
     'check 7: Spaced 5–5 leaves 5 s between takes of %s',
     async (id) => {
-      const phone = await launchOffline(platform, steady);
+      const phone = await launchOffline(platform, decodeConstant);
       phone.clock.areTimersStopped = true;
       await phone.playLayers(aLayer(id, { mode: 'spaced', spacingMinSec: 5, spacingMaxSec: 5 }));
       await phone.pass(60);
@@ -52,7 +52,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   test('a bed takes over from its opening, and loops, without losing a frame', async () => {
     const { frames } = SOUND_FILES['white-noise'].bed.loop;
     const sampleAt = (frame) => 0.25 * Math.sin((2 * Math.PI * 20_000 * frame) / frames);
-    const phone = await launchOffline(platform, decodeAs(sampleAt));
+    const phone = await launchOffline(platform, createSignalDecoder(sampleAt));
     await phone.play('white-noise');
     await phone.pass(frames / SAMPLE_RATE + 2);
 
@@ -73,7 +73,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
     const phone = await launchOffline(platform, async (file) => {
       if (/bed/.test(file.assetPath))
         await new Promise((resolve) => phone.clock.after(6000, resolve));
-      return steady(file);
+      return decodeConstant(file);
     });
     await phone.play('white-noise');
     await phone.pass(9);
@@ -82,7 +82,7 @@ describe.each(PLATFORMS)('on the %s', (platform) => {
   });
 
   test('takes that fell due while JavaScript stalled do not pile up afterwards', async () => {
-    const phone = await launchOffline(platform, steady);
+    const phone = await launchOffline(platform, decodeConstant);
     await phone.playLayers(aLayer('owl', { mode: 'spaced', spacingMinSec: 1, spacingMaxSec: 2 }));
     await phone.pass(1);
     phone.audioOutput.isStalled = true;

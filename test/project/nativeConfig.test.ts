@@ -21,17 +21,18 @@ const readResource = (file) => XML.parseXMLAsync(readText(`android/app/src/main/
 const nameOf = (element) => element.$['android:name'];
 const servicesOf = (manifest) => manifest.application?.[0].service ?? [];
 
-function npx(cwd, command) {
-  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1' };
-  return execFileSync('npx', ['--no', '--', ...command.split(' ')], {
+function runPackageBinary(cwd, commandLine) {
+  const [binaryName, ...args] = commandLine.split(' ');
+  return execFileSync(path.join(ROOT, 'node_modules/.bin', binaryName), args, {
     cwd,
-    env,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_IMAGE_UTILS_NO_SHARP: '1' },
     encoding: 'utf8',
     stdio: 'pipe',
   });
 }
 
-const autolink = (query) => JSON.parse(npx(ROOT, `expo-modules-autolinking ${query} --json`));
+const queryAutolinking = (query) =>
+  JSON.parse(runPackageBinary(ROOT, `expo-modules-autolinking ${query} --json`));
 
 async function readManifest(sourceDir) {
   const file = path.join(sourceDir, 'src/main/AndroidManifest.xml');
@@ -44,13 +45,13 @@ beforeAll(async () => {
     fs.cpSync(path.join(ROOT, entry), inProject(entry), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT, 'node_modules'), inProject('node_modules'));
-  npx(project, 'expo prebuild --no-install');
+  runPackageBinary(project, 'expo prebuild --no-install');
 
   linked = {
-    apple: autolink('resolve -p apple').modules,
+    apple: queryAutolinking('resolve -p apple').modules,
     android: [
-      ...autolink('resolve -p android').modules.flatMap(({ projects }) => projects ?? []),
-      ...Object.values(autolink('react-native-config -p android').dependencies).flatMap(
+      ...queryAutolinking('resolve -p android').modules.flatMap(({ projects }) => projects ?? []),
+      ...Object.values(queryAutolinking('react-native-config -p android').dependencies).flatMap(
         ({ platforms }) => platforms.android ?? [],
       ),
     ],

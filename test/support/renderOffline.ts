@@ -54,13 +54,23 @@ export async function launchOffline(platform, decode) {
   return phone;
 }
 
-/** A `decode` that fills every clip, at its real length, with a known signal. */
-export const decodeAs =
-  (sampleAt) =>
-  async ({ assetPath }, sampleRate = SAMPLE_RATE) => {
-    const channel = new Float32Array(countDecodedFrames(assetPath, sampleRate));
-    return toAudioBuffer(
-      [0, 1].map((side) => channel.map((_, frame) => sampleAt(frame, side, assetPath))),
-      sampleRate,
-    );
+/** Returns a `decode` that fills each clip, at its real length, with `getSample(frame, channel)`. */
+export function createSignalDecoder(getSample) {
+  // A bed has millions of frames, so the tests that share a decoder also share its samples.
+  const channelsByFrameCount = new Map();
+  return async ({ assetPath }, sampleRate = SAMPLE_RATE) => {
+    const frameCount = countDecodedFrames(assetPath, sampleRate);
+    if (!channelsByFrameCount.has(frameCount)) {
+      channelsByFrameCount.set(frameCount, generateChannels(frameCount, getSample));
+    }
+    return toAudioBuffer(channelsByFrameCount.get(frameCount), sampleRate);
   };
+}
+
+function generateChannels(frameCount, getSample) {
+  return [0, 1].map((channel) => {
+    const samples = new Float32Array(frameCount);
+    for (let frame = 0; frame < frameCount; frame++) samples[frame] = getSample(frame, channel);
+    return samples;
+  });
+}
