@@ -1,8 +1,9 @@
 import { readFixture } from '@/test/support/audioFixtures';
 import { aLayer } from '@/test/support/records';
 
+import { getRadio, getSlider } from './support/controls';
 import { button, expect, openApp, sheet, test } from './support/fixtures';
-import { getRadio, getSlider, openMixer } from './support/mixer';
+import { openMixer } from './support/mixer';
 import { getNameField } from './support/ownAudio';
 
 const MAX_TAB_COUNT = 25;

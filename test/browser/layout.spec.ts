@@ -1,6 +1,7 @@
 import { STARTER_MIX } from '@/data/starterMix';
 import { draftOfMix } from '@/rules/drafts';
 
+import { getRadio } from './support/controls';
 import { button, expect, expectAccessible, openApp, sheet, test } from './support/fixtures';
 
 /** A 320 × 568 phone, less its 216-point keypad. */
@@ -15,7 +16,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 test('the Library renders every row even if no idle callback runs', async ({ page }) => {
   await page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await openApp(page);
-  await page.getByRole('radio', { name: 'Free' }).click();
+  await getRadio(page, 'Free').click();
   await expect(page.getByRole('button', { name: /^Favorite ./ })).toHaveCount(16);
 });
 
@@ -28,7 +29,7 @@ test('Now Playing keeps Play in view under the longest name', async ({ page }) =
 test('the Minutes field fits above the keypad', async ({ page }) => {
   await openApp(page, RECORDS);
   await button(page, 'Sleep Timer').click();
-  await page.getByRole('radio', { name: 'Custom' }).click();
+  await getRadio(page, 'Custom').click();
   await page.setViewportSize(VIEWPORT_ABOVE_KEYPAD);
   await expect(button(page, 'Play and set timer')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('textbox', { name: 'Minutes' })).toBeInViewport({ ratio: 1 });

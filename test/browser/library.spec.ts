@@ -1,3 +1,4 @@
+import { getRadio } from './support/controls';
 import {
   button,
   expect,
@@ -10,7 +11,7 @@ import {
 
 const getHearts = (page) => page.getByRole('button', { name: /^Favorite ./ });
 const getRailChip = (page, name) => page.getByRole('tab', { name, exact: true });
-const selectFilter = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const selectFilter = (page, name) => getRadio(page, name).click();
 
 async function searchFor(page, query) {
   await button(page, 'Search').click();

@@ -1,6 +1,7 @@
 import { aLayer } from '@/test/support/records';
 import { decibels, rms } from '@/test/support/samples';
 
+import { closeSheet, getRadio, getSlider } from './support/controls';
 import {
   button,
   expect,
@@ -10,14 +11,7 @@ import {
   sheet,
   test,
 } from './support/fixtures';
-import {
-  closeSheet,
-  dragMouse,
-  getRadio,
-  getSlider,
-  openMixer,
-  startMouseDrag,
-} from './support/mixer';
+import { dragMouse, openMixer, startMouseDrag } from './support/mixer';
 import { getCenter, startTouch } from './support/touch';
 
 const CHUNK_SEC = 1024 / 48_000;

@@ -1,5 +1,6 @@
 import { createReminder, createWeeklyTiming, STARTER_TARGET } from '@/test/support/reminders';
 
+import { getSlider } from './support/controls';
 import {
   button,
   expect,
@@ -9,7 +10,7 @@ import {
   sheet,
   test,
 } from './support/fixtures';
-import { dragMouse, getSlider } from './support/mixer';
+import { dragMouse } from './support/mixer';
 import { startTouch } from './support/touch';
 
 const getStarterCard = (page) => button(page, /^Porch at Dusk, 4 layers/);

@@ -1,5 +1,6 @@
 import { rms } from '@/test/support/samples';
 
+import { getSlider } from './support/controls';
 import { button, expect, expectAccessible, openApp, sheet, test } from './support/fixtures';
 import { getCenter } from './support/touch';
 
@@ -18,7 +19,7 @@ test.beforeEach(async ({ page, output }) => {
 test('the master volume scales the output', async ({ page, output }) => {
   const getLevel = async () => rms((await output.record(0.3))[0]);
   const fullLevel = await getLevel();
-  const slider = page.getByRole('slider', { name: 'Master volume' });
+  const slider = getSlider(page, 'Master volume');
   await slider.click();
   await expect(slider).toHaveAttribute('aria-valuenow', '50');
   await expect.poll(async () => (await getLevel()) / fullLevel).toBeCloseTo(0.5, 1);

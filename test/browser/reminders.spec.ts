@@ -1,6 +1,7 @@
 import { STARTER_MIX } from '@/data/starterMix';
 import { createReminder, createWeeklyTiming, STARTER_TARGET } from '@/test/support/reminders';
 
+import { getRadio } from './support/controls';
 import { button, expect, expectAccessible, openApp, sheet, test } from './support/fixtures';
 
 const MONDAY_22_29 = Date.parse('2027-01-11T22:29Z');
@@ -40,7 +41,7 @@ test.describe('delivery', () => {
     await openApp(page, {}, '/reminders');
     await button(page, 'Add reminder').click();
     await page.getByLabel('Time', { exact: true }).fill('22:30');
-    await page.getByRole('radio', { name: 'Repeat' }).click();
+    await getRadio(page, 'Repeat').click();
     await page.getByRole('checkbox', { name: 'Monday' }).click();
     await page.clock.setSystemTime(MONDAY_22_29);
     await button(page, 'Save').click();
@@ -125,8 +126,8 @@ test('a reminder can be created with the keyboard alone', async ({ page }) => {
   await openApp(page, {}, '/reminders');
   await activateByKeyboard(button(page, 'Add reminder'));
   await activateByKeyboard(button(page, /Change mix or sound$/));
-  await activateByKeyboard(page.getByRole('radio', { name: 'Porch at Dusk' }));
-  await activateByKeyboard(page.getByRole('radio', { name: 'Repeat' }));
+  await activateByKeyboard(getRadio(page, 'Porch at Dusk'));
+  await activateByKeyboard(getRadio(page, 'Repeat'));
   await activateByKeyboard(page.getByRole('checkbox', { name: 'Daily' }));
   await activateByKeyboard(button(page, 'Save'));
   await expect(button(page, /Porch at Dusk\. Every day\./)).toBeVisible();
@@ -141,7 +142,7 @@ for (const colorScheme of ['dark', 'light']) {
     await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
     await expectAccessible(page);
     await button(page, /Change mix or sound$/).click();
-    await expect(page.getByRole('radio', { name: 'Porch at Dusk' })).toBeInViewport();
+    await expect(getRadio(page, 'Porch at Dusk')).toBeInViewport();
     await expectAccessible(page);
   });
 }

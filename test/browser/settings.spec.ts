@@ -1,3 +1,4 @@
+import { getRadio } from './support/controls';
 import { button, expect, expectAccessible, openApp, sheet, test } from './support/fixtures';
 
 const SHEET_TITLES = [
@@ -8,7 +9,6 @@ const SHEET_TITLES = [
 ];
 
 const openSettings = (page) => openApp(page, {}, '/settings');
-const getRadio = (page, name) => page.getByRole('radio', { name });
 
 test('a theme and an accent selected by keyboard apply after a reload', async ({ page }) => {
   await openSettings(page);

@@ -1,3 +1,4 @@
+import { getRadio } from './support/controls';
 import {
   button,
   expect,
@@ -10,7 +11,7 @@ import {
 
 async function typeCustomMinutes(page, text) {
   await button(page, 'Sleep Timer').click();
-  await page.getByRole('radio', { name: 'Custom' }).click();
+  await getRadio(page, 'Custom').click();
   await page.getByRole('textbox', { name: 'Minutes' }).fill(text);
 }
 
@@ -117,7 +118,7 @@ for (const colorScheme of ['dark', 'light']) {
     await setCustomTimer(page, '1');
     await setCustomTimer(page, '0');
     await expectAccessible(page);
-    await page.getByRole('radio', { name: 'At time' }).click();
+    await getRadio(page, 'At time').click();
     await expectAccessible(page);
   });
 }

@@ -1,5 +1,5 @@
+import { closeSheet, getRadio } from './support/controls';
 import { button, expect, openApp, openTab, sheet, test } from './support/fixtures';
-import { closeSheet, getRadio } from './support/mixer';
 import { addFile } from './support/ownAudio';
 
 test.use({ permissions: ['notifications'], reducedMotion: 'no-preference' });

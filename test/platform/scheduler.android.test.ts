@@ -1,6 +1,5 @@
 /** @jest-environment ./test/support/nodeEnvironment.js */
 import { AndroidImportance } from '@/test/doubles/expoNotifications';
-import { settle } from '@/test/standIns/clock';
 import { launchWithPhoneScheduler, mockOpenExactAlarmSetting } from '@/test/support/phoneScheduler';
 import {
   createOneTimeTiming,
@@ -22,15 +21,10 @@ const TIMINGS = [createWeeklyTiming([4]), createOneTimeTiming('2027-01-07')];
 
 const getDelivery = () => phone.stores.schedulerStatus.getState().delivery;
 
-async function enterForeground() {
-  phone.device.foreground();
-  await settle();
-}
-
 test.each(TIMINGS)('repeat "$repeat" follows a time zone change on foreground', async (timing) => {
   await saveReminder(phone, STARTER_TARGET, timing);
   globalThis.setTimeZone('America/New_York');
-  await enterForeground();
+  await phone.enterForeground();
   await system.advanceToNextFiring();
   expect(phone.clock.now()).toBe(Date.parse('2027-01-07T22:30-05:00'));
 });
@@ -55,7 +49,7 @@ describe('without the exact-alarm permission', () => {
   test('granting it reschedules with an exact alarm', async () => {
     await saveReminder(phone, STARTER_TARGET, TIMINGS[0]);
     system.canScheduleExactAlarms = true;
-    await enterForeground();
+    await phone.enterForeground();
     await system.advanceToNextFiring();
     expect(phone.clock.now()).toBe(Date.parse('2027-01-07T22:30+01:00'));
   });
@@ -63,7 +57,7 @@ describe('without the exact-alarm permission', () => {
   test.each(TIMINGS)('repeat "$repeat" keeps an overdue alarm on foreground', async (timing) => {
     await saveReminder(phone, STARTER_TARGET, timing);
     phone.clock.advance(35 * 60_000);
-    await enterForeground();
+    await phone.enterForeground();
     await system.advanceToNextFiring();
     expect(phone.clock.now()).toBe(Date.parse('2027-01-07T22:50+01:00'));
   });

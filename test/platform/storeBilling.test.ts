@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 import { en } from '@/locales/en';
 import { storeBilling } from '@/platform/billing/storeBilling';
 import { addPurchase, emitPurchase, resetStore, store } from '@/test/doubles/expoIap';
-import { settle } from '@/test/standIns/clock';
 import { launchPhone } from '@/test/support/phone';
 
 jest.mock('expo-iap/build/ExpoIapModule', () => {
@@ -28,11 +27,6 @@ beforeEach(async () => {
 const isUnlocked = () => phone.sound('river').availability === 'ready';
 const getOutcome = () => [isUnlocked(), phone.message()?.text];
 const buyUnlock = () => phone.services.unlock.buy();
-
-async function returnToApp() {
-  phone.device.foreground();
-  await settle();
-}
 
 describe('the price', () => {
   test('is the localized text from the store', async () => {
@@ -142,7 +136,7 @@ describe('an existing unlock', () => {
     ['marks it as revoked', () => addPurchase({ revocationDateIOS: 2 })],
   ])('is removed when the store %s', async (_response, refundPurchase) => {
     refundPurchase();
-    await returnToApp();
+    await phone.enterForeground();
     expect(getOutcome()).toEqual([false, en.unlock.revoked]);
   });
 

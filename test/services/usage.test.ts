@@ -1,6 +1,7 @@
 import { STARTER_MIX } from '@/data/starterMix';
 import { launchPhone } from '@/test/support/phone';
 import { bundled } from '@/test/support/records';
+import { createWeeklyTiming } from '@/test/support/reminders';
 import {
   addMix,
   addUserSound,
@@ -9,8 +10,6 @@ import {
   waitForSync,
 } from '@/test/support/sync';
 import { USAGE_EVENTS } from '@/types/usage';
-
-const WEEKLY = { repeat: 'weekly', hour: 7, minute: 0, date: null, weekdays: [1] };
 
 let phone;
 beforeEach(async () => {
@@ -29,7 +28,8 @@ const TRIGGERS = {
   favoriteAdded: () => phone.services.favorites.toggle(bundled('owl')),
   mixCreated: () => phone.services.mixes.duplicate(STARTER_MIX.id),
   audioAdded: () => addUserSound(phone),
-  reminderCreated: () => phone.services.reminders.saveReminder(bundled('owl'), WEEKLY),
+  reminderCreated: () =>
+    phone.services.reminders.saveReminder(bundled('owl'), createWeeklyTiming([1], '07:00')),
   unlockViewed: () => phone.play('river'),
 };
 

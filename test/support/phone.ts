@@ -65,6 +65,11 @@ export function createPhone({ clock = createTestClock(), ...overrides } = {}) {
       return phone.launch();
     },
 
+    async enterForeground() {
+      adapters.device.foreground();
+      await settle();
+    },
+
     /** Lets time pass on the wall clock and the audio clock. */
     async pass(seconds) {
       await settle();

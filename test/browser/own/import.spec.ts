@@ -10,6 +10,7 @@ import {
 import { during } from '@/test/support/samples';
 import { findToneDefects, measureLevelDeviation } from '@/test/support/toneAnalysis';
 
+import { getSlider } from '../support/controls';
 import { button, expect, openApp, sheet, test } from '../support/fixtures';
 import {
   getNameField,
@@ -92,7 +93,7 @@ test('a streamed file loops its trimmed range without a gap', async ({ page, out
     'long.wav',
     createWav(70, (time) => (time < 3 ? noise() : 0)),
   );
-  await page.getByRole('slider', { name: 'Trim end' }).press('Home');
+  await getSlider(page, 'Trim end').press('Home');
   await button(page, 'Play preview').click();
   await output.expectSound();
 

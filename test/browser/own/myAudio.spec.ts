@@ -1,3 +1,4 @@
+import { getSlider, waitForSheetsClosed } from '../support/controls';
 import { button, expect, expectAccessible, openApp, sheet, test } from '../support/fixtures';
 import {
   addFile,
@@ -8,7 +9,6 @@ import {
   previewFile,
   savePreview,
   selectSource,
-  waitForSheetsClosed,
 } from '../support/ownAudio';
 import { getCenter, startTouch } from '../support/touch';
 
@@ -23,7 +23,7 @@ test('a saved sound is scrolled into view', async ({ page }) => {
 test('dragging a trim handle moves it by the dragged distance', async ({ page }) => {
   await openApp(page);
   await previewFile(page, 'tone.wav');
-  const endHandle = page.getByRole('slider', { name: 'Trim end' });
+  const endHandle = getSlider(page, 'Trim end');
   const start = await getCenter(endHandle);
   const touch = await startTouch(endHandle);
   await touch.moveBy(-100, 0);

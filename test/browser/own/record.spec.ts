@@ -1,3 +1,4 @@
+import { getSlider } from '../support/controls';
 import { button, expect, openApp, openTab, sheet, test } from '../support/fixtures';
 import { getNameField, openSource, savePreview } from '../support/ownAudio';
 
@@ -25,7 +26,7 @@ test('a recording survives a reload and plays in a mix', async ({ context, page,
 
   await page.reload();
   await openTab(page, 'Mixer');
-  await expect(page.getByRole('slider', { name: /^Beeps/ })).toBeVisible();
+  await expect(getSlider(page, /^Beeps/)).toBeVisible();
   await button(page, 'Play').click();
   await output.expectSound();
 });

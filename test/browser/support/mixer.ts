@@ -1,8 +1,5 @@
-import { button, expect, openApp, sheet } from './fixtures';
+import { openApp } from './fixtures';
 import { getCenter } from './touch';
-
-export const getSlider = (within, name) => within.getByRole('slider', { name, exact: true });
-export const getRadio = (within, name) => within.getByRole('radio', { name, exact: true });
 
 export async function openMixer(page, layers) {
   const current = { mixId: null, name: null, layers, isEdited: true };
@@ -21,9 +18,4 @@ export async function startMouseDrag(locator, ...offsets) {
 export async function dragMouse(locator, ...offsets) {
   await startMouseDrag(locator, ...offsets);
   await locator.page().mouse.up();
-}
-
-export async function closeSheet(page, name) {
-  await button(sheet(page, name), 'Close').click();
-  await expect(page.locator('[role="dialog"]')).toHaveCount(0);
 }

@@ -1,5 +1,6 @@
 import { readFixture } from '@/test/support/audioFixtures';
 
+import { waitForSheetsClosed } from './controls';
 import { button, expect, sheet } from './fixtures';
 
 export const getPreviewSheet = (page) => sheet(page, 'Preview & Name');
@@ -25,8 +26,6 @@ export async function previewFile(page, name, buffer) {
   await pickFile(page, name, buffer);
   await expect(getPreviewSheet(page)).toBeVisible();
 }
-
-export const waitForSheetsClosed = (page) => expect(page.locator('[role="dialog"]')).toHaveCount(0);
 
 export async function savePreview(page) {
   await button(page, 'Save to My Audio').click();

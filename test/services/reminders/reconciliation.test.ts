@@ -21,11 +21,6 @@ beforeEach(async () => {
 const getPendingTitles = () => [...phone.scheduler.pending.values()].map(({ title }) => title);
 const getStatus = () => phone.stores.schedulerStatus.getState();
 
-async function enterForeground() {
-  phone.device.foreground();
-  await settle();
-}
-
 describe('a target', () => {
   test('check 12: deleting a mix removes its reminder and cancels its notifications', async () => {
     await saveReminder(phone);
@@ -101,7 +96,7 @@ describe('a one-time reminder', () => {
     [61, []],
   ])('that is %i minutes overdue has pending titles %j', async (overdueMinutes, expected) => {
     phone.clock.advance((30 + overdueMinutes) * 60_000);
-    await enterForeground();
+    await phone.enterForeground();
     expect(getPendingTitles()).toEqual(expected);
   });
 });
@@ -147,21 +142,21 @@ describe('launch recovers from a crash', () => {
 describe('entering the foreground', () => {
   test('creates no duplicate notifications', async () => {
     await saveReminder(phone);
-    await enterForeground();
+    await phone.enterForeground();
     expect(getPendingTitles()).toEqual(['Porch at Dusk']);
   });
 
   test('detects a revoked permission', async () => {
     await saveReminder(phone);
     phone.scheduler.permission = 'denied';
-    await enterForeground();
+    await phone.enterForeground();
     expect(getStatus().hasPermission).toBe(false);
   });
 
   test('restores notifications that the system discarded', async () => {
     await saveReminder(phone);
     phone.scheduler.pending.clear();
-    await enterForeground();
+    await phone.enterForeground();
     expect(getPendingTitles()).toEqual(['Porch at Dusk']);
   });
 });

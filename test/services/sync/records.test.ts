@@ -1,5 +1,6 @@
 import { STARTER_MIX } from '@/data/starterMix';
 import { bundled } from '@/test/support/records';
+import { createWeeklyTiming } from '@/test/support/reminders';
 import {
   addMix,
   addUserSound,
@@ -13,8 +14,6 @@ import {
   setMixSounds,
   waitForSync,
 } from '@/test/support/sync';
-
-const WEEKLY = { repeat: 'weekly', hour: 22, minute: 30, date: null, weekdays: [1, 3] };
 
 let cloud, first, second;
 beforeEach(async () => ({ cloud, first, second } = await launchSyncedPair()));
@@ -71,7 +70,7 @@ describe('a second device', () => {
     ['withdrawn', (id) => setMixSounds(first, id, [addUserSound(first)])],
   ])('removes the reminders and notifications of a %s mix', async (_change, removeMix) => {
     const id = await addSyncedMix();
-    await second.services.reminders.saveReminder({ kind: 'mix', id }, WEEKLY);
+    await second.services.reminders.saveReminder({ kind: 'mix', id }, createWeeklyTiming([1, 3]));
     expect(second.scheduler.pending.size).toBe(2);
     removeMix(id);
     await syncBoth();

@@ -1,6 +1,7 @@
 import { soundKey } from '@/rules/soundKey';
 import { allLive } from '@/rules/stamps';
 import { bundled } from '@/test/support/records';
+import { createWeeklyTiming } from '@/test/support/reminders';
 import { addMix, addUserSound, getMix, LINK_FIELDS, setMixSounds } from '@/test/support/sync';
 import { ACCENTS, THEMES } from '@/types/settings';
 
@@ -11,7 +12,6 @@ export const UNSAVED_SOUND_ID = 'brown-noise';
 
 const NAMES = ['Evening', 'evening', 'Evening 2', 'x'.repeat(40)];
 const SOUNDS = ['drizzle', 'owl', 'river'].map(bundled);
-const WEEKLY = { repeat: 'weekly', hour: 7, minute: 0, date: null, weekdays: [1] };
 
 export const isPrivate = ({ name }) => name.includes(PRIVATE_MARKER);
 
@@ -87,7 +87,10 @@ export const ACTIONS = {
     phone.services.sleepTimer.set({ mode: 'duration', minutes: 30, time: { hour: 7, minute: 0 } });
   },
   addReminder: ({ phone }) =>
-    phone.services.reminders.saveReminder(bundled(UNSAVED_SOUND_ID), WEEKLY),
+    phone.services.reminders.saveReminder(
+      bundled(UNSAVED_SOUND_ID),
+      createWeeklyTiming([1], '07:00'),
+    ),
 
   delayCloud({ phone }) {
     phone.syncStore.isDelayed = true;
