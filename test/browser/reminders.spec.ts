@@ -126,7 +126,7 @@ test('a reminder can be created with the keyboard alone', async ({ page }) => {
   await openApp(page, {}, '/reminders');
   await activateByKeyboard(button(page, 'Add reminder'));
   await activateByKeyboard(button(page, /Change mix or sound$/));
-  await activateByKeyboard(getRadio(page, 'Porch at Dusk'));
+  await activateByKeyboard(getRadio(page, /^Porch at Dusk/));
   await activateByKeyboard(getRadio(page, 'Repeat'));
   await activateByKeyboard(page.getByRole('checkbox', { name: 'Daily' }));
   await activateByKeyboard(button(page, 'Save'));
@@ -142,7 +142,7 @@ for (const colorScheme of ['dark', 'light']) {
     await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
     await expectAccessible(page);
     await button(page, /Change mix or sound$/).click();
-    await expect(getRadio(page, 'Porch at Dusk')).toBeInViewport();
+    await expect(getRadio(page, /^Porch at Dusk/)).toBeInViewport();
     await expectAccessible(page);
   });
 }
