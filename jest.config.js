@@ -41,17 +41,17 @@ const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 };
 
-const inNode = (displayName, folders) => ({
+const createNodeProject = (displayName, directories) => ({
   ...shared,
   displayName,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: { '\\.[jt]sx?$': createSwcTransformer() },
   // Sample loops call Math millions of times, and a sandbox global is slow to look up.
   sandboxInjectedGlobals: ['Math'],
-  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.ts`),
+  testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
 });
 
-const onPhone = (os, otherOs) => ({
+const createPhoneProject = (os, otherOs) => ({
   ...shared,
   displayName: os,
   preset: `jest-expo/${os}`,
@@ -67,9 +67,9 @@ module.exports = {
   // With a cold cache, a file's first test also transforms every route that it renders.
   testTimeout: 180_000,
   projects: [
-    inNode('logic', ['rules', 'stores', 'services', 'audio', 'sounds', 'project']),
-    onPhone('ios', 'android'),
-    onPhone('android', 'ios'),
-    inNode('soak', ['soak']),
+    createNodeProject('logic', ['rules', 'stores', 'services', 'audio', 'sounds', 'project']),
+    createPhoneProject('ios', 'android'),
+    createPhoneProject('android', 'ios'),
+    createNodeProject('soak', ['soak']),
   ],
 };
