@@ -4,6 +4,7 @@ import { aLayer } from '@/test/support/records';
 import { launchOffline } from '@/test/support/renderOffline';
 import { peak } from '@/test/support/samples';
 import { decodeClip, readClip } from '@/tools/sounds/bounce/decodeClip';
+import { SAMPLE_RATE } from '@/types/units';
 
 const LAYER_COUNT = 8;
 const DURATION_SEC = 45;
@@ -36,8 +37,11 @@ const buffersByPath = new Map();
 
 beforeAll(async () => {
   loudestSounds = await findLoudestSounds();
-  for (const clip of loudestSounds.flatMap(listClips)) {
-    buffersByPath.set(clip.assetPath, await decodeClip(clip));
+  for (const sound of loudestSounds) {
+    for (const clip of listClips(sound)) {
+      const sampleRate = sound.takes?.clips.includes(clip) ? sound.takes.decodeRate : SAMPLE_RATE;
+      buffersByPath.set(clip.assetPath, await decodeClip(clip, sampleRate));
+    }
   }
 }, DECODE_TIMEOUT_MS);
 
