@@ -2,7 +2,7 @@ import { getRadio } from './support/controls';
 import {
   button,
   expect,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   openApp,
   openTab,
   sheet,
@@ -79,15 +79,12 @@ test('search combines with the filter', async ({ page }) => {
   await expect(getHearts(page)).toHaveAccessibleName('Favorite Crickets');
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`axe passes the Library in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-    await button(page, 'Drizzle').click({ button: 'right' });
-    await button(page, 'Add to mix').click({ trial: true });
-    await expectAccessible(page);
-    await page.keyboard.press('Escape');
-    await searchFor(page, 'zzz');
-    await expectAccessible(page);
-  });
-}
+test('axe passes the Library in both themes', async ({ page }) => {
+  await expectAccessibleInBothThemes(page);
+  await button(page, 'Drizzle').click({ button: 'right' });
+  await button(page, 'Add to mix').click({ trial: true });
+  await expectAccessibleInBothThemes(page);
+  await page.keyboard.press('Escape');
+  await searchFor(page, 'zzz');
+  await expectAccessibleInBothThemes(page);
+});

@@ -5,7 +5,7 @@ import { closeSheet, getRadio, getSlider } from './support/controls';
 import {
   button,
   expect,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   openApp,
   openTab,
   sheet,
@@ -158,24 +158,16 @@ test('the Mixer button in Now Playing opens the current playback', async ({ page
   await expect(getSlider(page, 'Drizzle volume')).toBeVisible();
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`the Mixer has no accessibility violations in the ${colorScheme} theme`, async ({
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await openMixer(page, [
-      aLayer('owl', { mode: 'spaced', x: -0.6 }),
-      aLayer('river', { x: 0.6 }),
-    ]);
-    await expectAccessible(page);
-    await getRadio(page, 'Spatial Pad').click();
-    await expectAccessible(page);
-    await button(page, 'Layer Settings for Owl').click();
-    await button(page, 'Remove layer').hover();
-    await expectAccessible(page);
-    await closeSheet(page, 'Layer Settings');
-    await button(page, 'Add sound').click();
-    await button(page, 'Drizzle').click();
-    await expectAccessible(page);
-  });
-}
+test('the Mixer has no accessibility violations in either theme', async ({ page }) => {
+  await openMixer(page, [aLayer('owl', { mode: 'spaced', x: -0.6 }), aLayer('river', { x: 0.6 })]);
+  await expectAccessibleInBothThemes(page);
+  await getRadio(page, 'Spatial Pad').click();
+  await expectAccessibleInBothThemes(page);
+  await button(page, 'Layer Settings for Owl').click();
+  await button(page, 'Remove layer').hover();
+  await expectAccessibleInBothThemes(page);
+  await closeSheet(page, 'Layer Settings');
+  await button(page, 'Add sound').click();
+  await button(page, 'Drizzle').click();
+  await expectAccessibleInBothThemes(page);
+});

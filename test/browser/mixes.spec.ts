@@ -4,7 +4,7 @@ import { getSlider } from './support/controls';
 import {
   button,
   expect,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   openApp,
   openTab,
   sheet,
@@ -85,16 +85,13 @@ test('a mix that is deleted while playing keeps playing as a draft', async ({ pa
   expect(Math.min(...levels.map(({ left }) => left))).toBeGreaterThan(1e-3);
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`Mixes has no accessibility violations in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
-    await openApp(page, {}, '/mixes');
-    await dragMouse(getStarterCard(page), [-150, 0]);
-    await button(page, 'Rename').hover();
-    await expectAccessible(page);
-    await button(page, 'Rename').click();
-    await page.getByRole('textbox', { name: 'Name' }).fill('');
-    await button(page, 'Save').click();
-    await expectAccessible(page);
-  });
-}
+test('Mixes has no accessibility violations in either theme', async ({ page }) => {
+  await openApp(page, {}, '/mixes');
+  await dragMouse(getStarterCard(page), [-150, 0]);
+  await button(page, 'Rename').hover();
+  await expectAccessibleInBothThemes(page);
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await button(page, 'Save').click();
+  await expectAccessibleInBothThemes(page);
+});

@@ -2,7 +2,14 @@ import { STARTER_MIX } from '@/data/starterMix';
 import { createReminder, createWeeklyTiming, STARTER_TARGET } from '@/test/support/reminders';
 
 import { getRadio } from './support/controls';
-import { button, expect, expectAccessible, openApp, sheet, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  expectAccessibleInBothThemes,
+  openApp,
+  sheet,
+  test,
+} from './support/fixtures';
 
 const MONDAY_22_29 = Date.parse('2027-01-11T22:29Z');
 const REMINDER = createReminder(STARTER_TARGET, createWeeklyTiming([1], '22:30'));
@@ -133,16 +140,13 @@ test('a reminder can be created with the keyboard alone', async ({ page }) => {
   await expect(button(page, /Porch at Dusk\. Every day\./)).toBeVisible();
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`the list, editor and picker have no axe violations in ${colorScheme}`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
-    await openApp(page, REMINDER_RECORDS, '/reminders');
-    await expectAccessible(page);
-    await button(page, /Edit reminder$/).click();
-    await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
-    await expectAccessible(page);
-    await button(page, /Change mix or sound$/).click();
-    await expect(getRadio(page, /^Porch at Dusk/)).toBeInViewport();
-    await expectAccessible(page);
-  });
-}
+test('the list, editor and picker have no axe violations in either theme', async ({ page }) => {
+  await openApp(page, REMINDER_RECORDS, '/reminders');
+  await expectAccessibleInBothThemes(page);
+  await button(page, /Edit reminder$/).click();
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await expectAccessibleInBothThemes(page);
+  await button(page, /Change mix or sound$/).click();
+  await expect(getRadio(page, /^Porch at Dusk/)).toBeInViewport();
+  await expectAccessibleInBothThemes(page);
+});

@@ -1,5 +1,12 @@
 import { getRadio } from './support/controls';
-import { button, expect, expectAccessible, openApp, sheet, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  expectAccessibleInBothThemes,
+  openApp,
+  sheet,
+  test,
+} from './support/fixtures';
 
 const SHEET_TITLES = [
   'Unlock all sounds',
@@ -36,20 +43,15 @@ test('the license texts load only when their sheet opens', async ({ page }) => {
   expect(countLicenseRequests()).toBe(1);
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`Settings and its sheets have no axe violations in the ${colorScheme} theme`, async ({
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await openSettings(page);
-    await expectAccessible(page);
-    for (const title of SHEET_TITLES) {
-      await page.getByRole('button', { name: title }).press('Enter');
-      await expect(sheet(page, title)).toBeVisible();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      await expectAccessible(page);
-      await page.keyboard.press('Escape');
-      await expect(sheet(page, title)).toBeHidden();
-    }
-  });
-}
+test('Settings and its sheets have no axe violations in either theme', async ({ page }) => {
+  await openSettings(page);
+  await expectAccessibleInBothThemes(page);
+  for (const title of SHEET_TITLES) {
+    await page.getByRole('button', { name: title }).press('Enter');
+    await expect(sheet(page, title)).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expectAccessibleInBothThemes(page);
+    await page.keyboard.press('Escape');
+    await expect(sheet(page, title)).toBeHidden();
+  }
+});

@@ -2,7 +2,7 @@ import { getRadio } from './support/controls';
 import {
   button,
   expect,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   openApp,
   openTab,
   sheet,
@@ -112,13 +112,10 @@ test('while paused, Enter in the Minutes field does not play', async ({ page, ou
   await output.expectSilence();
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`axe passes the Sleep Timer in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
-    await setCustomTimer(page, '1');
-    await setCustomTimer(page, '0');
-    await expectAccessible(page);
-    await getRadio(page, 'At time').click();
-    await expectAccessible(page);
-  });
-}
+test('axe passes the Sleep Timer in both themes', async ({ page }) => {
+  await setCustomTimer(page, '1');
+  await setCustomTimer(page, '0');
+  await expectAccessibleInBothThemes(page);
+  await getRadio(page, 'At time').click();
+  await expectAccessibleInBothThemes(page);
+});

@@ -1,5 +1,12 @@
 import { getSlider, waitForSheetsClosed } from '../support/controls';
-import { button, expect, expectAccessible, openApp, sheet, test } from '../support/fixtures';
+import {
+  button,
+  expect,
+  expectAccessibleInBothThemes,
+  openApp,
+  sheet,
+  test,
+} from '../support/fixtures';
 import {
   addFile,
   getNameField,
@@ -46,32 +53,26 @@ test('a sound can be renamed by keyboard', async ({ page }) => {
   await expect(button(page, 'Attic Hum')).toBeVisible();
 });
 
-for (const colorScheme of ['dark', 'light']) {
-  test(`the own audio sheets are accessible in the ${colorScheme} theme`, async ({
-    context,
-    page,
-  }) => {
-    await context.grantPermissions(['microphone']);
-    await page.emulateMedia({ colorScheme });
-    await openApp(page);
+test('the own audio sheets are accessible in both themes', async ({ context, page }) => {
+  await context.grantPermissions(['microphone']);
+  await openApp(page);
 
-    await openSource(page, 'Record');
-    await expect(button(page, 'Start recording')).toBeEnabled();
-    await expectAccessible(page);
-    await page.keyboard.press('Escape');
+  await openSource(page, 'Record');
+  await expect(button(page, 'Start recording')).toBeEnabled();
+  await expectAccessibleInBothThemes(page);
+  await page.keyboard.press('Escape');
 
-    await selectSource(page, 'Link');
-    await button(page, 'Download').click();
-    await expectAccessible(page);
-    await page.keyboard.press('Escape');
+  await selectSource(page, 'Link');
+  await button(page, 'Download').click();
+  await expectAccessibleInBothThemes(page);
+  await page.keyboard.press('Escape');
 
-    await pickFile(page, 'tone.wav');
-    await expect(getPreviewSheet(page)).toBeVisible();
-    await expectAccessible(page);
+  await pickFile(page, 'tone.wav');
+  await expect(getPreviewSheet(page)).toBeVisible();
+  await expectAccessibleInBothThemes(page);
 
-    await savePreview(page);
-    await button(page, 'Details of tone').click();
-    await expect(sheet(page, 'tone')).toBeVisible();
-    await expectAccessible(page);
-  });
-}
+  await savePreview(page);
+  await button(page, 'Details of tone').click();
+  await expect(sheet(page, 'tone')).toBeVisible();
+  await expectAccessibleInBothThemes(page);
+});

@@ -60,3 +60,11 @@ export async function expectAccessible(page) {
   );
   expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
 }
+
+export async function expectAccessibleInBothThemes(page) {
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('meta[name="color-scheme"]')).toHaveAttribute('content', colorScheme);
+    await expectAccessible(page);
+  }
+}
