@@ -7,6 +7,7 @@ import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 
 const ROOT = path.resolve(__dirname, '../..');
+const IMAGES_DIRECTORY = path.join(ROOT, 'assets/images');
 const GENERATION_TIMEOUT_MS = 300_000;
 
 let project;
@@ -41,8 +42,12 @@ async function readManifest(sourceDir) {
 
 beforeAll(async () => {
   project = fs.mkdtempSync(path.join(os.tmpdir(), 'tinroof-native-'));
-  for (const entry of ['app.config.ts', 'package.json', 'plugins', 'assets/images']) {
+  for (const entry of ['app.config.ts', 'package.json', 'plugins']) {
     fs.cpSync(path.join(ROOT, entry), inProject(entry), { recursive: true });
+  }
+  // Prebuild resizes each image for every density, which is slow at 1024 pixels.
+  for (const fileName of fs.readdirSync(IMAGES_DIRECTORY)) {
+    fs.cpSync(path.join(IMAGES_DIRECTORY, 'favicon.png'), inProject(`assets/images/${fileName}`));
   }
   fs.symlinkSync(path.join(ROOT, 'node_modules'), inProject('node_modules'));
   runPackageBinary(project, 'expo prebuild --no-install');

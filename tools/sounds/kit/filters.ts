@@ -33,9 +33,8 @@ export function highShelf(hz: Hertz, lift: Decibels): Biquad {
   return { hz: hz * Math.sqrt(half), q: FLAT_Q, low: 1, band: half, high: half * half };
 }
 
-/** The trapezoidal state-variable form, which stays stable however fast its setting moves. */
-function run(signal: Mono, settingAt: (time: Seconds) => Biquad, block: Frames): Mono {
-  const filtered = new Float32Array(signal.length);
+/** The trapezoidal state-variable form, which stays stable however fast its setting changes. */
+function filterInPlace(signal: Mono, settingAt: (time: Seconds) => Biquad, block: Frames): Mono {
   let bandState = 0;
   let lowState = 0;
   for (let start = 0; start < signal.length; start += block) {
@@ -49,18 +48,21 @@ function run(signal: Mono, settingAt: (time: Seconds) => Biquad, block: Frames):
       const lowOut = lowState + warp * bandOut + INAUDIBLE;
       bandState = 2 * bandOut - bandState;
       lowState = 2 * lowOut - lowState;
-      filtered[i] = high * signal[i] + bandShare * bandOut + (low - high) * lowOut;
+      signal[i] = high * signal[i] + bandShare * bandOut + (low - high) * lowOut;
     }
   }
-  return filtered;
+  return signal;
 }
 
 /** Passes a signal through each filter in turn. */
 export function filter(signal: Mono, ...stages: Biquad[]): Mono {
-  return stages.reduce((input, stage) => run(input, () => stage, input.length), signal);
+  return stages.reduce<Mono>(
+    (input, stage) => filterInPlace(input, () => stage, input.length),
+    signal.slice(),
+  );
 }
 
 /** Passes a signal through a filter whose setting changes with time. */
 export function sweep(signal: Mono, settingAt: (time: Seconds) => Biquad): Mono {
-  return run(signal, settingAt, CONTROL_FRAMES);
+  return filterInPlace(signal.slice(), settingAt, CONTROL_FRAMES);
 }
