@@ -10,7 +10,7 @@ const MAX_ERROR_DB: Decibels = -45;
 /** The audible band that resampling removes, or fills with images of lower frequencies. */
 const ERROR_BAND = [highPass(6000), highPass(6000), lowPass(18_000), lowPass(18_000)];
 
-/** Applies no anti-aliasing filter, so its error is at least that of a real decoder. */
+/** Applies no anti-aliasing filter, so it is accurate only for a `signal` without treble. */
 export function decimateSignal(signal: Mono, sampleRate: Hertz): Mono {
   const stride = SAMPLE_RATE / sampleRate;
   const decimated = new Float32Array(Math.ceil(signal.length / stride));
