@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
   FlatList,
   Keyboard,
@@ -15,8 +15,9 @@ import type { KindSection } from '@/services/library/sections';
 import { size, space } from '@/theme';
 
 import { GridLine } from './GridLine';
-import { type GridRow, planFlatGrid, planGrid } from './gridPlan';
+import type { GridRow } from './gridPlan';
 import { KindRail } from './KindRail';
+import { useGridRows } from './useGridRows';
 import { useSectionScroll } from './useSectionScroll';
 
 /** The least that the header, the filters, the rail and the tabs take from the window's height. */
@@ -37,13 +38,8 @@ interface Props {
 
 /** The sections of tiles, under the rail that follows them. At first it draws only what is in view. */
 export function SoundShelves({ sections, isFlat, footer }: Props): ReactElement {
-  const { width: windowWidth, height, fontScale } = useWindowDimensions();
-  const width = Math.min(windowWidth, size.gridWidth) - 2 * space.side;
-  const planRows = isFlat ? planFlatGrid : planGrid;
-  const rows = useMemo(
-    () => planRows(sections, { width, fontScale }),
-    [fontScale, planRows, sections, width],
-  );
+  const { height } = useWindowDimensions();
+  const rows = useGridRows(sections, { maxWidth: size.gridWidth, isFlat });
   const list = useRef<FlatList<GridRow>>(null);
   const { current, jumpTo, follow } = useSectionScroll(list, rows);
   useSoundAddedEvent(() => jumpTo('own'));

@@ -1,16 +1,11 @@
 import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
-import { memo, type ReactElement, useMemo, useRef } from 'react';
-import {
-  type FlatList,
-  Keyboard,
-  type ListRenderItem,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { memo, type ReactElement, useRef } from 'react';
+import { type FlatList, Keyboard, type ListRenderItem, StyleSheet } from 'react-native';
 
 import { GridLine } from '@/components/library/GridLine';
-import { type GridRow, planFlatGrid, planGrid } from '@/components/library/gridPlan';
+import type { GridRow } from '@/components/library/gridPlan';
 import { KindRail } from '@/components/library/KindRail';
+import { useGridRows } from '@/components/library/useGridRows';
 import { useSectionScroll } from '@/components/library/useSectionScroll';
 import { ARROW_NAVIGATION_PROPS } from '@/components/ui/focusNavigation';
 import type { KindSection } from '@/services/library/sections';
@@ -30,13 +25,7 @@ interface Props {
 
 /** The Library's grid and rail at a sheet's width, with tiles that add a layer. */
 export const PickerGrid = memo(function PickerGrid({ sections, isFlat }: Props): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = Math.min(windowWidth, size.sheetWidth) - 2 * space.side;
-  const planRows = isFlat ? planFlatGrid : planGrid;
-  const rows = useMemo(
-    () => planRows(sections, { width, fontScale }),
-    [fontScale, planRows, sections, width],
-  );
+  const rows = useGridRows(sections, { maxWidth: size.sheetWidth, isFlat });
   const listRef = useRef<FlatList<GridRow> & BottomSheetFlatListMethods>(null);
   const { current, jumpTo, follow } = useSectionScroll(listRef, rows);
 
