@@ -111,7 +111,7 @@ export function createSpeaker(core: Core, output: AudioOutput, gate: TapGate): S
   }
 
   // A new tap voids `waitingTap`. `endWait` is deferred, so that it does nothing if the new tap
-  // calls `start`, which reuses the open engine.
+  // calls `startPlayback`, which reuses the open engine.
   gate.onTap(() => {
     const voidedTap = waitingTap;
     if (voidedTap) void Promise.resolve().then(() => endWait(voidedTap));
